@@ -1,0 +1,57 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Pick: undefined;
+  Matches: undefined;
+  Players: undefined;
+  Stats: undefined;
+  Settings: undefined;
+};
+
+export type MatchDetailTab = 'lineups' | 'fee' | 'replies';
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** Displays the stored board; with `matchId`, edits the teams of that saved match. */
+  TeamBoard: { matchId?: string } | undefined;
+  LateChange: { matchId: string };
+  /** `action: 'score'` opens score entry on arrival. */
+  MatchDetail: { matchId: string; tab?: MatchDetailTab; action?: 'score' };
+  /** With `fixtureId` and `fixtureDate`, prefills from that fixture occurrence. */
+  PastMatch: { fixtureId?: string; fixtureDate?: string } | undefined;
+  EmailTeamSheet: { matchId: string };
+  PasteList: undefined;
+  PlayerEditor: { playerId?: string } | undefined;
+  PlayerDetail: { playerId: string };
+  HeadToHead: {
+    playerId: string;
+    otherPlayerId: string;
+    relation: 'partners' | 'rivals';
+    squadId?: string;
+  };
+  Squads: undefined;
+  Fixtures: undefined;
+  FixtureEditor: { fixtureId?: string } | undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+  GuestUpload: undefined;
+  SyncStatus: undefined;
+  Upgrade: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing mechanism.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,11 @@
+/** Caches `compute` by the identity of its argument, for as long as that argument is reachable. */
+export function memoizeByIdentity<Argument extends object, Result>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const cache = new WeakMap<Argument, { result: Result }>();
+  return (argument) => {
+    const cached = cache.get(argument) ?? { result: compute(argument) };
+    cache.set(argument, cached);
+    return cached.result;
+  };
+}
