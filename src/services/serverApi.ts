@@ -1,4 +1,9 @@
-import type { CallableName, CallableRequest, CallableResponses } from '@/domain/serverApi';
+import {
+  ServerError,
+  type CallableName,
+  type CallableRequest,
+  type CallableResponses,
+} from '@/domain/serverApi';
 
 export interface ServerApi {
   /** Calls a Cloud Function as the signed-in user. Rejects with `ServerError`. */
@@ -6,4 +11,8 @@ export interface ServerApi {
     name: Name,
     request: CallableRequest<Name>,
   ): Promise<CallableResponses[Name]>;
+}
+
+export function createUnavailableError(): ServerError {
+  return new ServerError('unavailable', 'Needs connection');
 }

@@ -44,12 +44,15 @@ export function applyEntryChanges(
   changes: readonly EntryChange[],
   hiddenKeys: ReadonlySet<string>,
 ): DatabaseState {
-  const pendingEntries = new Map(state.pendingEntries);
+  let pendingEntries: Map<string, StoredEntry> | undefined;
   const changedMaps: Record<string, Map<string, unknown>> = {};
   for (const { collection, id, entry } of changes) {
     const key = getEntryKey(collection, id);
-    if (entry?.pending) pendingEntries.set(key, entry);
-    else pendingEntries.delete(key);
+    if (entry?.pending || (pendingEntries ?? state.pendingEntries).has(key)) {
+      pendingEntries ??= new Map(state.pendingEntries);
+      if (entry?.pending) pendingEntries.set(key, entry);
+      else pendingEntries.delete(key);
+    }
 
     const isLive = entry && !isTombstone(entry.record) && !hiddenKeys.has(key);
     const record = isLive ? entry.record : undefined;
@@ -58,5 +61,5 @@ export function applyEntryChanges(
     if (record) records.set(id, record);
     else records.delete(id);
   }
-  return { ...state, ...changedMaps, pendingEntries };
+  return { ...state, ...changedMaps, pendingEntries: pendingEntries ?? state.pendingEntries };
 }

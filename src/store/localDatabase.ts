@@ -22,6 +22,8 @@ import {
 
 export type DatabaseServices = Pick<DeviceServices, 'storage' | 'getNow' | 'createId'>;
 
+const CLOSED_MESSAGE = 'That wasn’t saved, because you signed in or out. Please try again.';
+
 export class StorageWriteError extends UserFacingError {
   constructor(cause: unknown) {
     super('Couldn’t save on this device. Free up some space and try again.', { cause });
@@ -34,6 +36,7 @@ export class LocalDatabase {
   private readonly entries = new Map<string, StoredEntry>();
   private readonly hiddenKeys = new Set<string>();
   private writeQueue: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
 
   private constructor(
     readonly ownerId: string,
@@ -64,6 +67,7 @@ export class LocalDatabase {
    * When the storage write fails, the state is unchanged and the promise rejects.
    */
   commitChanges(computeChanges: () => readonly EntryChange[]): Promise<void> {
+    if (this.isClosed) return Promise.reject(new UserFacingError(CLOSED_MESSAGE));
     return this.enqueueWrite(async () => {
       const changes = computeChanges();
       if (changes.length === 0) return;
@@ -84,6 +88,7 @@ export class LocalDatabase {
 
   /** Updates the state synchronously, so that a tap shows at once, then stores `value`. */
   writePreference(name: string, value: unknown): Promise<void> {
+    if (this.isClosed) return Promise.resolve();
     this.store.setState(({ preferences }) => ({ preferences: { ...preferences, [name]: value } }));
     const key = getEntryKey(PREFERENCES_SEGMENT, name);
     return this.enqueueWrite(() => this.writeStorage([[key, JSON.stringify(value)]], []));
@@ -95,6 +100,33 @@ export class LocalDatabase {
     if (isHidden) this.hiddenKeys.add(key);
     else this.hiddenKeys.delete(key);
     this.applyChanges([{ collection, id, entry: this.entries.get(key) ?? null }]);
+  }
+
+  /** Removes the values that failed validation, so that the server's copies can replace them. */
+  removeUnreadableEntries(): Promise<void> {
+    return this.enqueueWrite(async () => {
+      await this.writeStorage([], [...this.getState().unreadableKeys]);
+      this.store.setState({ unreadableKeys: new Set() });
+    });
+  }
+
+  /** Refuses further writes, and resolves when the earlier ones have finished. */
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.enqueueWrite(async () => undefined);
+  }
+
+  /** Closes the database and removes its stored values. An unreadable value may be unsynced. */
+  async closeAndClear({ keepUnsynced }: { keepUnsynced: boolean }): Promise<void> {
+    await this.close();
+    const { pendingEntries, unreadableKeys, preferences } = this.getState();
+    const keys = [
+      ...this.entries.keys(),
+      ...unreadableKeys,
+      ...Object.keys(preferences).map((name) => getEntryKey(PREFERENCES_SEGMENT, name)),
+    ];
+    const isUnsynced = (key: string) => pendingEntries.has(key) || unreadableKeys.has(key);
+    await this.writeStorage([], keepUnsynced ? keys.filter((key) => !isUnsynced(key)) : keys);
   }
 
   private enqueueWrite(write: () => Promise<void>): Promise<void> {

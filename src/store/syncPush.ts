@@ -1,0 +1,94 @@
+import type { LocalDatabase } from './localDatabase';
+import { isSyncedEntry, type SyncedEntry } from './syncMerge';
+import { pushEntry, type PushServices } from './syncPushEntry';
+import { RECONNECT_INTERVAL_MS, type ScheduleTimeout } from './syncTimer';
+
+const RETRY_DELAYS_MS = [500, 1000, 2000];
+const MAX_CONCURRENT_PUSHES = 6;
+
+export interface PushOptions {
+  database: LocalDatabase;
+  services: PushServices;
+  scheduleTimeout: ScheduleTimeout;
+  isOnline(): boolean;
+  /** Called with true once every retry has failed, and with false after the next success. */
+  onStallChange(isStalled: boolean): void;
+  onError(error: unknown): void;
+}
+
+/** Sends the pending entries of a database to the server, whenever there are any. */
+export class PushQueue {
+  private activeFlush: Promise<boolean> | null = null;
+  private cancelRetry: (() => void) | null = null;
+  private failureCount = 0;
+  private isStopped = false;
+  private readonly unsubscribe: () => void;
+
+  constructor(private readonly options: PushOptions) {
+    this.unsubscribe = options.database.store.subscribe((state, previous) => {
+      if (state.pendingEntries !== previous.pendingEntries && !this.cancelRetry) void this.flush();
+    });
+  }
+
+  /** Resolves with true when only rejected entries remain, and with false after a failure. */
+  flush(): Promise<boolean> {
+    this.cancelRetry?.();
+    this.cancelRetry = null;
+    this.activeFlush ??= this.runFlush();
+    return this.activeFlush;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.unsubscribe();
+    this.cancelRetry?.();
+  }
+
+  private async runFlush(): Promise<boolean> {
+    let isSuccessful = true;
+    // The first await precedes the reset of activeFlush, and no await follows the last check.
+    do {
+      isSuccessful = await this.pushBatch(this.selectNextBatch());
+    } while (isSuccessful && this.selectNextBatch().length > 0);
+    this.activeFlush = null;
+    if (this.isStopped) return false;
+
+    this.failureCount = isSuccessful ? 0 : this.failureCount + 1;
+    this.options.onStallChange(this.failureCount > RETRY_DELAYS_MS.length);
+    if (!isSuccessful) {
+      const delayMs = RETRY_DELAYS_MS[this.failureCount - 1] ?? RECONNECT_INTERVAL_MS;
+      this.cancelRetry = this.options.scheduleTimeout(() => void this.flush(), delayMs);
+    }
+    return isSuccessful;
+  }
+
+  /** Tombstones go first, so that a deleted player no longer counts against a new one. */
+  private selectNextBatch(): SyncedEntry[] {
+    const entries = [...this.options.database.getState().pendingEntries.values()]
+      .filter(isSyncedEntry)
+      .filter((entry) => entry.rejection === undefined);
+    const tombstones = entries.filter((entry) => entry.record.deleted);
+    return tombstones.length > 0 ? tombstones : entries;
+  }
+
+  /** A worker ends at its first failure, so an outage costs one request per worker. */
+  private async pushBatch(entries: SyncedEntry[]): Promise<boolean> {
+    const { database, services, isOnline, onError } = this.options;
+    const isActive = () => !this.isStopped;
+    let nextIndex = 0;
+    const runWorker = async () => {
+      for (let entry = entries[nextIndex++]; entry; entry = entries[nextIndex++]) {
+        if (!isActive() || !isOnline()) return false;
+        try {
+          await pushEntry(services, database, entry, isActive);
+        } catch (error) {
+          if (isActive()) onError(error);
+          return false;
+        }
+      }
+      return true;
+    };
+    const results = await Promise.all(Array.from({ length: MAX_CONCURRENT_PUSHES }, runWorker));
+    return !results.includes(false);
+  }
+}
