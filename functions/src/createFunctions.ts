@@ -5,6 +5,7 @@ import { FUNCTIONS_REGION } from '@/domain/serverApi';
 import { createCallable } from './callable';
 import { createPlayer } from './createPlayer';
 import { deleteAccount, retryAccountDeletions } from './deleteAccount';
+import { createLinkFunctions } from './links/createLinkFunctions';
 import { saveTeamStyle } from './saveTeamStyle';
 import type { ServerContext } from './serverContext';
 import { verifyPurchase } from './verifyPurchase';
@@ -12,6 +13,7 @@ import { verifyPurchase } from './verifyPurchase';
 /** Returns every Cloud Function, keyed by its deployed name. */
 export function createFunctions(context: ServerContext) {
   return {
+    ...createLinkFunctions(context),
     createPlayer: createCallable(context, 'createPlayer', createPlayer),
     saveTeamStyle: createCallable(context, 'saveTeamStyle', saveTeamStyle),
     verifyPurchase: createCallable(context, 'verifyPurchase', verifyPurchase),
