@@ -1,0 +1,26 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import { CommandError } from '../../scripts/commands';
+
+/** Throws unless `command` runs successfully with `args`. */
+export function assertInstalled(command: string, args: string[], installHint: string): void {
+  if (spawnSync(command, args, { stdio: 'ignore' }).status !== 0) {
+    throw new CommandError(`"${command}" is not installed or not on PATH. ${installHint}`);
+  }
+}
+
+export async function assertPortAvailable(host: string, port: number, name: string) {
+  const server = createServer().listen(port, host);
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    throw new CommandError(
+      (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
+        ? `Port ${port} (${name}) is in use. Stop the process that holds it and try again.`
+        : `Cannot listen on ${host}:${port} (${name}). Is ${host} an address of this computer?`,
+    );
+  }
+  await once(server.close(), 'close');
+}

@@ -1,0 +1,58 @@
+import { CommandError } from '../../scripts/commands';
+import { createBundles } from './bundles';
+import { getLogPath, startEmulators } from './emulators';
+import { startInbox, type StoredMessage } from './inbox';
+import { assertInstalled, assertPortAvailable } from './preflight';
+import type { StackSettings } from './settings';
+
+interface StackOptions {
+  /** Rebuilds the functions and the public page when a source file changes. */
+  watch?: boolean;
+  onMessage?: (message: StoredMessage) => void;
+}
+
+async function assertStackCanStart({ host, ports }: StackSettings): Promise<void> {
+  for (const [name, port] of Object.entries(ports)) await assertPortAvailable(host, port, name);
+  assertInstalled('java', ['-version'], 'The Firestore emulator needs Java 17 or later.');
+  assertInstalled('firebase', ['--version'], 'Run "npm install -g firebase-tools@14".');
+}
+
+/**
+ * Starts a stack, runs `task`, and stops the stack however `task` ends. `task` must end when its
+ * signal aborts, which happens on Ctrl-C and when the emulators exit.
+ */
+export async function runWithStack(
+  settings: StackSettings,
+  options: StackOptions,
+  task: (signal: AbortSignal) => Promise<void>,
+): Promise<void> {
+  await assertStackCanStart(settings);
+  console.log('Starting the Firebase emulators…');
+
+  const controller = new AbortController();
+  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signalName, () => controller.abort(new CommandError('Interrupted.')));
+  }
+
+  const cleanUpSteps: (() => Promise<void>)[] = [];
+  try {
+    const bundles = await createBundles(settings);
+    cleanUpSteps.push(...bundles.map((bundle) => bundle.dispose));
+    await Promise.all(bundles.map((bundle) => bundle.rebuild()));
+    if (options.watch) await Promise.all(bundles.map((bundle) => bundle.watch()));
+    cleanUpSteps.push(await startInbox(settings, options.onMessage));
+
+    controller.signal.throwIfAborted();
+    const emulators = await startEmulators(settings, controller.signal);
+    cleanUpSteps.push(emulators.stop);
+    void emulators.exited.then(() =>
+      controller.abort(new CommandError(`The emulators stopped. See ${getLogPath(settings)}.`)),
+    );
+
+    await task(controller.signal);
+  } catch (error) {
+    throw controller.signal.aborted ? controller.signal.reason : error;
+  } finally {
+    for (const cleanUp of cleanUpSteps.reverse()) await cleanUp();
+  }
+}
