@@ -1,0 +1,114 @@
+.shirt {
+  display: block;
+  flex: none;
+  overflow: visible;
+}
+
+.shirt-outline {
+  stroke: var(--pitch-line);
+  stroke-width: 1px;
+  stroke-linejoin: round;
+  vector-effect: non-scaling-stroke;
+}
+
+.card .shirt-outline {
+  stroke: var(--border-strong);
+}
+
+.shirt-empty .shirt-outline {
+  fill: rgb(0 0 0 / 12%);
+  stroke-dasharray: 3 2.5;
+}
+
+.shirt text {
+  font: 700 20px var(--font-condensed);
+  text-anchor: middle;
+}
+
+.turf {
+  position: relative;
+  overflow: hidden;
+  border-radius: var(--radius-card);
+  background: var(--pitch-dark)
+    repeating-linear-gradient(90deg, transparent 0 10%, var(--pitch-light) 10% 20%);
+  color: var(--on-fill);
+  text-align: center;
+}
+
+.draft {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: var(--space-lg);
+  min-height: min(56vw, 360px);
+  padding: var(--space-xxl) var(--space-xl);
+}
+
+.draft::before {
+  content: '';
+  position: absolute;
+  inset: var(--space-sm);
+  border: 1.5px solid var(--pitch-line);
+  border-radius: var(--radius-chip);
+}
+
+.draft-shirts {
+  display: grid;
+  gap: var(--space-sm) var(--space-xs);
+}
+
+.draft-shirts .shirt {
+  width: 44px;
+  max-width: 100%;
+}
+
+.draft-progress {
+  padding: var(--space-xs) var(--space-md);
+  border-radius: var(--radius-pill);
+  background: var(--scrim);
+  font-weight: 700;
+}
+
+.lineup,
+.lineup-bench .players {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  column-gap: var(--space-lg);
+}
+
+.lineup-bench {
+  grid-column: span 2;
+  margin-top: var(--space-md);
+}
+
+.lineup-title {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+  padding-bottom: var(--space-sm);
+  font-size: 1rem;
+  line-height: 1.25;
+}
+
+.lineup-title .shirt {
+  width: 26px;
+}
+
+.players li {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  padding: var(--space-sm) 0;
+  border-top: 1px solid var(--border);
+}
+
+.goalkeeper-badge {
+  flex: none;
+  padding: 1px 5px;
+  border-radius: var(--radius-badge);
+  background: var(--warning-tint);
+  color: var(--warning);
+  font-size: 0.6875rem;
+  font-weight: 700;
+  text-decoration: none;
+}

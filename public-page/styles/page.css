@@ -1,0 +1,9 @@
+@import 'app-theme';
+@import '@fontsource/inter/400.css';
+@import '@fontsource/inter/700.css';
+@import '@fontsource/barlow-semi-condensed/700.css';
+@import './base.css';
+@import './header.css';
+@import './lineup.css';
+@import './reply.css';
+@import './states.css';
