@@ -50,6 +50,23 @@ export class LocalDatabase {
     return database;
   }
 
+  /** Removes what is stored for `ownerId`. An unreadable value counts as unsynced. */
+  static async clear(
+    ownerId: string,
+    services: DatabaseServices,
+    { keepUnsynced }: { keepUnsynced: boolean },
+  ): Promise<void> {
+    const database = await LocalDatabase.open(ownerId, services);
+    const { pendingEntries, unreadableKeys, preferences } = database.getState();
+    const keys = [
+      ...database.entries.keys(),
+      ...unreadableKeys,
+      ...Object.keys(preferences).map((name) => getEntryKey(PREFERENCES_SEGMENT, name)),
+    ];
+    const isUnsynced = (key: string) => pendingEntries.has(key) || unreadableKeys.has(key);
+    await database.writeStorage([], keepUnsynced ? keys.filter((key) => !isUnsynced(key)) : keys);
+  }
+
   getState(): DatabaseState {
     return this.store.getState();
   }
@@ -114,19 +131,6 @@ export class LocalDatabase {
   close(): Promise<void> {
     this.isClosed = true;
     return this.enqueueWrite(async () => undefined);
-  }
-
-  /** Closes the database and removes its stored values. An unreadable value may be unsynced. */
-  async closeAndClear({ keepUnsynced }: { keepUnsynced: boolean }): Promise<void> {
-    await this.close();
-    const { pendingEntries, unreadableKeys, preferences } = this.getState();
-    const keys = [
-      ...this.entries.keys(),
-      ...unreadableKeys,
-      ...Object.keys(preferences).map((name) => getEntryKey(PREFERENCES_SEGMENT, name)),
-    ];
-    const isUnsynced = (key: string) => pendingEntries.has(key) || unreadableKeys.has(key);
-    await this.writeStorage([], keepUnsynced ? keys.filter((key) => !isUnsynced(key)) : keys);
   }
 
   private enqueueWrite(write: () => Promise<void>): Promise<void> {

@@ -94,16 +94,18 @@ export class Session {
     return this.enqueueTransition(() => this.followAuthAccount());
   }
 
-  /** Switches to the guest without waiting for the network, and clears the account's data. */
-  signOut({ keepUnsynced } = { keepUnsynced: true }): Promise<void> {
-    return this.enqueueTransition(async () => {
-      const { account } = this.store.getState();
-      if (!account) return;
-      await this.storeSession({ status: 'signingOut', accountId: account.id, keepUnsynced });
-      await this.clearAccount(account.id, keepUnsynced);
-      this.signOutOfAuth();
-      await this.openDatabase(null);
-    });
+  /** Switches to the guest without waiting for the network. Only unsynced records stay stored. */
+  signOut(): Promise<void> {
+    return this.enqueueTransition(() => this.signOutLocally(true));
+  }
+
+  /** Removes everything stored for a deleted account, and signs it out if it is signed in. */
+  removeAccount(accountId: string): Promise<void> {
+    return this.enqueueTransition(() =>
+      this.store.getState().account?.id === accountId
+        ? this.signOutLocally(false)
+        : LocalDatabase.clear(accountId, this.services, { keepUnsynced: false }),
+    );
   }
 
   /** Runs transitions one at a time. Each uses only the device's storage. */
@@ -142,6 +144,15 @@ export class Session {
     else if (account) await this.storeSession({ status: 'guest' });
   }
 
+  private async signOutLocally(keepUnsynced: boolean): Promise<void> {
+    const { account } = this.store.getState();
+    if (!account) return;
+    await this.storeSession({ status: 'signingOut', accountId: account.id, keepUnsynced });
+    await this.clearAccount(account.id, keepUnsynced);
+    this.signOutOfAuth();
+    await this.openDatabase(null);
+  }
+
   /** Not awaited, because the auth service signs out only after restoring its state. */
   private signOutOfAuth(): void {
     this.isAuthSignOutPending = true;
@@ -164,12 +175,8 @@ export class Session {
 
   private async clearAccount(accountId: string, keepUnsynced: boolean): Promise<void> {
     this.stopSync();
-    const openDatabase = this.store.getState().database;
-    const database =
-      openDatabase?.ownerId === accountId
-        ? openDatabase
-        : await LocalDatabase.open(accountId, this.services);
-    await database.closeAndClear({ keepUnsynced });
+    await this.store.getState().database?.close();
+    await LocalDatabase.clear(accountId, this.services, { keepUnsynced });
   }
 
   private async openDatabase(account: Account | null): Promise<void> {
@@ -185,7 +192,7 @@ export class Session {
       isOnline: () => this.store.getState().isOnline,
       onStateChange: (changes) => this.store.setState(changes),
       onAccountCheckNeeded: () => this.refreshAccount(),
-      onAccountDeleted: () => void this.signOut({ keepUnsynced: false }).catch(ignoreFailure),
+      onAccountDeleted: () => void this.removeAccount(account.id).catch(ignoreFailure),
     });
   }
 

@@ -1,11 +1,13 @@
+import { isTombstone } from '@/domain/collections';
 import { ServerError } from '@/domain/serverApi';
 
 import type { DatabaseState } from './databaseState';
 import type { LocalDatabase } from './localDatabase';
+import type { StoredEntry } from './storageFormat';
 import { startPull, type PullStatus } from './syncPull';
 import { PushQueue } from './syncPush';
 import type { PushServices } from './syncPushEntry';
-import { firstSyncPreference } from './syncStatus';
+import { firstSyncPreference, selectSyncQueue } from './syncStatus';
 import type { ScheduleTimeout } from './syncTimer';
 
 export interface SyncState {
@@ -40,10 +42,17 @@ function hasMorePlayerCapacity(state: DatabaseState, previous: DatabaseState): b
   return state.users !== previous.users || state.players.size < previous.players.size;
 }
 
-function clearRejections(database: LocalDatabase): Promise<void> {
+function isLivePlayer({ collection, record }: StoredEntry): boolean {
+  return collection === 'players' && !isTombstone(record);
+}
+
+function clearRejections(
+  database: LocalDatabase,
+  isIncluded: (entry: StoredEntry) => boolean = () => true,
+): Promise<void> {
   return database.commitChanges(() =>
-    [...database.getState().pendingEntries.values()]
-      .filter((entry) => entry.rejection !== undefined)
+    selectSyncQueue(database.getState())
+      .rejected.filter(isIncluded)
       .map(({ collection, record }) => ({
         collection,
         id: record.id,
@@ -57,6 +66,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { database, services, scheduleTimeout, onStateChange, onAccountCheckNeeded } = options;
   // These writes are bookkeeping: after a storage failure the next start repeats them.
   const ignoreFailure = () => undefined;
+  const retryRejectedPlayers = () => clearRejections(database, isLivePlayer).catch(ignoreFailure);
 
   const pushQueue = new PushQueue({
     database,
@@ -64,6 +74,9 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     scheduleTimeout,
     isOnline: options.isOnline,
     onStallChange: (isPushStalled) => onStateChange({ isPushStalled }),
+    onPush: ({ collection, record }) => {
+      if (collection === 'players' && record.deleted) void retryRejectedPlayers();
+    },
     onError: (error) => {
       const reason = error instanceof ServerError && error.reason;
       if (reason === 'accountDeleted') options.onAccountDeleted();
@@ -88,7 +101,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   };
   let stopPull = startPull(pullOptions);
   const unsubscribe = database.store.subscribe((state, previous) => {
-    if (hasMorePlayerCapacity(state, previous)) clearRejections(database).catch(ignoreFailure);
+    if (hasMorePlayerCapacity(state, previous)) void retryRejectedPlayers();
   });
   clearRejections(database).catch(ignoreFailure);
   void pushQueue.flush();

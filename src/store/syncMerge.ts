@@ -19,7 +19,7 @@ export interface SyncedEntry extends StoredEntry {
   record: SyncedRecord;
 }
 
-function isOwnerCollection(collection: CollectionName): collection is OwnerCollection {
+export function isOwnerCollection(collection: CollectionName): collection is OwnerCollection {
   return OWNER_COLLECTIONS.some((name) => name === collection);
 }
 

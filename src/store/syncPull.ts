@@ -2,7 +2,7 @@ import { OWNER_COLLECTIONS, SERVER_COLLECTIONS, type CollectionName } from '@/do
 import type { RemoteDatabase, RemoteSnapshot } from '@/services/remoteDatabase';
 
 import type { LocalDatabase } from './localDatabase';
-import { computeSnapshotChanges } from './syncMerge';
+import { computeSnapshotChanges, isOwnerCollection } from './syncMerge';
 import { RECONNECT_INTERVAL_MS, type ScheduleTimeout } from './syncTimer';
 
 export type PullStatus = 'loading' | 'current' | 'disconnected';
@@ -59,8 +59,10 @@ export function startPull(options: PullOptions): () => void {
       );
       if (!isActive) return;
       setStatus(collection, 'current');
-      // Squads are only ever tombstoned, unless the account is being deleted.
-      if (collection === 'squads' && snapshot.removedIds.length > 0) options.onAccountCheckNeeded();
+      // Only the deletion of the account removes an owner-written document.
+      if (isOwnerCollection(collection) && snapshot.removedIds.length > 0) {
+        options.onAccountCheckNeeded();
+      }
     }
 
     const unsubscribe = remoteDatabase.subscribe(collection, database.ownerId, {

@@ -1,6 +1,7 @@
 import type { LocalDatabase } from './localDatabase';
-import { isSyncedEntry, type SyncedEntry } from './syncMerge';
+import type { SyncedEntry } from './syncMerge';
 import { pushEntry, type PushServices } from './syncPushEntry';
+import { selectSyncQueue } from './syncStatus';
 import { RECONNECT_INTERVAL_MS, type ScheduleTimeout } from './syncTimer';
 
 const RETRY_DELAYS_MS = [500, 1000, 2000];
@@ -13,6 +14,7 @@ export interface PushOptions {
   isOnline(): boolean;
   /** Called with true once every retry has failed, and with false after the next success. */
   onStallChange(isStalled: boolean): void;
+  onPush(entry: SyncedEntry): void;
   onError(error: unknown): void;
 }
 
@@ -62,18 +64,21 @@ export class PushQueue {
     return isSuccessful;
   }
 
-  /** Tombstones go first, so that a deleted player no longer counts against a new one. */
-  private selectNextBatch(): SyncedEntry[] {
-    const entries = [...this.options.database.getState().pendingEntries.values()]
-      .filter(isSyncedEntry)
-      .filter((entry) => entry.rejection === undefined);
+  /**
+   * Tombstones go first, so that a deleted player no longer counts against a new one. Players go
+   * last, so that an outage of the createPlayer function delays nothing else.
+   */
+  private selectNextBatch(): readonly SyncedEntry[] {
+    const entries = selectSyncQueue(this.options.database.getState()).waiting;
     const tombstones = entries.filter((entry) => entry.record.deleted);
-    return tombstones.length > 0 ? tombstones : entries;
+    if (tombstones.length > 0) return tombstones;
+    const nonPlayers = entries.filter((entry) => entry.collection !== 'players');
+    return nonPlayers.length > 0 ? nonPlayers : entries;
   }
 
   /** A worker ends at its first failure, so an outage costs one request per worker. */
-  private async pushBatch(entries: SyncedEntry[]): Promise<boolean> {
-    const { database, services, isOnline, onError } = this.options;
+  private async pushBatch(entries: readonly SyncedEntry[]): Promise<boolean> {
+    const { database, services, isOnline, onPush, onError } = this.options;
     const isActive = () => !this.isStopped;
     let nextIndex = 0;
     const runWorker = async () => {
@@ -81,6 +86,7 @@ export class PushQueue {
         if (!isActive() || !isOnline()) return false;
         try {
           await pushEntry(services, database, entry, isActive);
+          if (isActive()) onPush(entry);
         } catch (error) {
           if (isActive()) onError(error);
           return false;
