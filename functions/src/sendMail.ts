@@ -1,3 +1,4 @@
+import { createTransport } from 'nodemailer';
 import * as z from 'zod';
 
 import type { MailSettings } from './serverContext';
@@ -36,7 +37,6 @@ const recipientErrorSchema = z.object({
  * all of them. Rejects when the connection, the login or the message itself fails. Never retries.
  */
 export async function sendMail(settings: MailSettings, message: MailMessage): Promise<MailResult> {
-  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: settings.smtpUrl,
     connectionTimeout: SMTP_TIMEOUT_MS,
