@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStatusBarStyle } from '@/hooks/useStatusBarStyle';
+import { spacing } from '@/theme';
+
+import { GradientPanel } from './GradientPanel';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  /** Text, or a control such as `SquadSelector`. */
+  subtitle?: ReactNode;
+  action?: ReactNode;
+  /** Extends the gradient by this many points beneath the content that follows. */
+  overlap?: number;
+}
+
+export function TabHeader({ title, subtitle, action, overlap = 0 }: TabHeaderProps) {
+  const insets = useSafeAreaInsets();
+  useStatusBarStyle('gradient');
+  return (
+    <GradientPanel
+      shape="header"
+      style={[
+        styles.header,
+        {
+          paddingTop: insets.top + spacing.lg,
+          paddingBottom: spacing.lg + overlap,
+          marginBottom: -overlap,
+        },
+      ]}
+    >
+      <Row>
+        <Column fill>
+          <Text role="heading" variant="title" colour="onFill">
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text variant="label" colour="onFillMuted" maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </Column>
+        {action}
+      </Row>
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingLeft: spacing.xl, paddingRight: spacing.lg } });

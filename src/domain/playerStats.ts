@@ -1,0 +1,104 @@
+import { getOppositeSide, SIDES, type Side } from './lineup';
+import type { LineupPlayer, Match } from './records';
+
+export const FORM_LENGTH = 5;
+
+export type Result = 'win' | 'draw' | 'loss';
+
+export interface ResultCounts {
+  gameCount: number;
+  wins: number;
+  draws: number;
+  losses: number;
+}
+
+export interface Streak {
+  result: Result;
+  length: number;
+}
+
+export interface PlayerStats extends ResultCounts {
+  /** Wins divided by games, from 0 to 1. */
+  winRate: number;
+  /** The latest `FORM_LENGTH` results, oldest first. */
+  form: Result[];
+  streak: Streak | null;
+}
+
+export type PlayedMatch = Match & { scoreA: number; scoreB: number };
+
+export function createEmptyStats(): PlayerStats {
+  return { gameCount: 0, wins: 0, draws: 0, losses: 0, winRate: 0, form: [], streak: null };
+}
+
+export function isPlayed(match: Match): match is PlayedMatch {
+  return match.status === 'played' && match.scoreA !== null && match.scoreB !== null;
+}
+
+/** Orders by kick-off, newest first; creation time and id make the order total. */
+export function compareNewestFirst(first: Match, second: Match): number {
+  return (
+    second.kickoff - first.kickoff ||
+    second.createdAt - first.createdAt ||
+    (first.id < second.id ? 1 : -1)
+  );
+}
+
+export function getSideResult({ scoreA, scoreB }: PlayedMatch, side: Side): Result {
+  if (scoreA === scoreB) return 'draw';
+  return scoreA > scoreB === (side === 'teamA') ? 'win' : 'loss';
+}
+
+/** Returns each player of `side` once. A player listed on both sides counts on neither. */
+export function getCountedPlayers({ lineup }: Match, side: Side): LineupPlayer[] {
+  const opponents = lineup[getOppositeSide(side)];
+  return lineup[side].filter(
+    ({ id }, index, players) =>
+      players.findIndex((player) => player.id === id) === index &&
+      !opponents.some((opponent) => opponent.id === id),
+  );
+}
+
+/** Returns the side on which `playerId` counts, or null. */
+export function findCountedSide({ lineup }: Match, playerId: string): Side | null {
+  const sides = SIDES.filter((side) => lineup[side].some((player) => player.id === playerId));
+  return sides.length === 1 ? (sides[0] ?? null) : null;
+}
+
+export function addResult(counts: ResultCounts, result: Result): void {
+  counts.gameCount += 1;
+  if (result === 'win') counts.wins += 1;
+  else if (result === 'draw') counts.draws += 1;
+  else counts.losses += 1;
+}
+
+/** Adds a result that is older than every result already in `stats`. */
+function addOlderResult(stats: PlayerStats, result: Result): void {
+  stats.streak ??= { result, length: 0 };
+  const isStreakUnbroken = stats.streak.length === stats.gameCount;
+  if (isStreakUnbroken && stats.streak.result === result) stats.streak.length += 1;
+  if (stats.form.length < FORM_LENGTH) stats.form.unshift(result);
+  addResult(stats, result);
+  stats.winRate = stats.wins / stats.gameCount;
+}
+
+/** Derives the record of every player who counts in a played match, by player id. */
+export function computePlayerStats(matches: readonly Match[]): Map<string, PlayerStats> {
+  const statsByPlayerId = new Map<string, PlayerStats>();
+  for (const match of matches.filter(isPlayed).sort(compareNewestFirst)) {
+    for (const side of SIDES) {
+      const result = getSideResult(match, side);
+      for (const { id } of getCountedPlayers(match, side)) {
+        const stats = statsByPlayerId.get(id) ?? createEmptyStats();
+        statsByPlayerId.set(id, stats);
+        addOlderResult(stats, result);
+      }
+    }
+  }
+  return statsByPlayerId;
+}
+
+/** Formats a rate from 0 to 1 as "63%". */
+export function formatPercent(rate: number): string {
+  return `${Math.round(rate * 100)}%`;
+}

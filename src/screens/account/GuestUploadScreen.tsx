@@ -1,0 +1,3 @@
+export function GuestUploadScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncBadge(_props: { collection: string; id: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PastMatchScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasteListScreen() {
+  return null;
+}

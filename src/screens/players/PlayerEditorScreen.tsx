@@ -1,0 +1,3 @@
+export function PlayerEditorScreen() {
+  return null;
+}

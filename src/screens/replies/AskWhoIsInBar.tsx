@@ -1,0 +1,3 @@
+export function AskWhoIsInBar(_props: { squadId: string }) {
+  return null;
+}

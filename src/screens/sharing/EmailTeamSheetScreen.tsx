@@ -1,0 +1,3 @@
+export function EmailTeamSheetScreen() {
+  return null;
+}

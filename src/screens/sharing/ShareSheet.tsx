@@ -1,0 +1,3 @@
+export function ShareSheet(_props: { matchId: string; onClose(): void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HeadToHeadScreen() {
+  return null;
+}

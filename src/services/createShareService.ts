@@ -1,0 +1,5 @@
+import type { ShareService } from './shareService';
+
+export function createShareService() {
+  return {} as ShareService;
+}
