@@ -63,7 +63,7 @@ export function TextField({ label, hint, error, ...props }: TextFieldProps) {
   );
 }
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }

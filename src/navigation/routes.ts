@@ -33,9 +33,9 @@ export type RootStackParamList = {
   Squads: undefined;
   Fixtures: undefined;
   FixtureEditor: { fixtureId?: string } | undefined;
-  SignIn: undefined;
-  SignUp: undefined;
-  ResetPassword: undefined;
+  SignIn: { email?: string } | undefined;
+  SignUp: { email?: string } | undefined;
+  ResetPassword: { email?: string } | undefined;
   GuestUpload: undefined;
   SyncStatus: undefined;
   Upgrade: undefined;

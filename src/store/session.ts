@@ -94,6 +94,12 @@ export class Session {
     return this.enqueueTransition(() => this.followAuthAccount());
   }
 
+  /** Reloads the account from the server, and resolves once the state reflects it. */
+  async refreshAccount(): Promise<void> {
+    await this.services.auth.refreshAccount();
+    await this.enqueueTransition(() => this.followAuthAccount());
+  }
+
   /** Switches to the guest without waiting for the network. Only unsynced records stay stored. */
   signOut(): Promise<void> {
     return this.enqueueTransition(() => this.signOutLocally(true));
@@ -191,7 +197,7 @@ export class Session {
       scheduleTimeout: this.scheduleTimeout,
       isOnline: () => this.store.getState().isOnline,
       onStateChange: (changes) => this.store.setState(changes),
-      onAccountCheckNeeded: () => this.refreshAccount(),
+      onAccountCheckNeeded: () => this.checkAccount(),
       onAccountDeleted: () => void this.removeAccount(account.id).catch(ignoreFailure),
     });
   }
@@ -203,13 +209,13 @@ export class Session {
 
   private resume(): void {
     void this.syncEngine?.flush();
-    this.refreshAccount();
+    this.checkAccount();
   }
 
   /** Detects an email address verified, or an account deleted, on another device. */
-  private refreshAccount(): void {
+  private checkAccount(): void {
     const { account, isOnline } = this.store.getState();
-    if (account && isOnline) this.services.auth.refreshAccount().catch(ignoreFailure);
+    if (account && isOnline) this.refreshAccount().catch(ignoreFailure);
   }
 }
 

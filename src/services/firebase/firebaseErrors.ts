@@ -36,7 +36,8 @@ const callableErrorSchema = z.object({
 export function toCallableError(error: unknown): ServerError {
   const refusal = callableErrorSchema.safeParse(error).data;
   if (!refusal) return createUnavailableError();
-  return new ServerError(refusal.details.reason, refusal.message);
+  // The SDK appends the HTTP status, such as " [403]", to the function's message.
+  return new ServerError(refusal.details.reason, refusal.message.replace(/ \[\d{3}\]$/, ''));
 }
 
 export function toFirestoreError(error: unknown): ServerError {

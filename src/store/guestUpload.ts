@@ -1,0 +1,110 @@
+import { isNewerVersion } from '@/domain/merge';
+import { toNameKey } from '@/domain/text';
+
+import type { AppContextValue } from './appContext';
+import type { EntryChange } from './databaseState';
+import { openGuestDatabase } from './guestData';
+import { LocalDatabase } from './localDatabase';
+import { GUEST_OWNER_ID } from './storageFormat';
+import { isSyncedEntry, type SyncedEntry } from './syncMerge';
+
+type IdReplacements = ReadonlyMap<string, string>;
+
+/** Returns a copy of the JSON `value` in which every string and key in `replacements` is replaced. */
+function replaceIds<Value>(value: Value, replacements: IdReplacements): Value {
+  let text = JSON.stringify(value);
+  for (const [oldId, newId] of replacements) text = text.split(`"${oldId}"`).join(`"${newId}"`);
+  return JSON.parse(text) as Value;
+}
+
+function listLiveEntries(database: LocalDatabase): SyncedEntry[] {
+  return database
+    .listEntries()
+    .filter(isSyncedEntry)
+    .filter(({ record }) => !record.deleted);
+}
+
+function toPendingChange({ collection, record }: SyncedEntry): EntryChange {
+  return { collection, id: record.id, entry: { collection, record, pending: true } };
+}
+
+/** Maps each guest squad to the account's squad of the same name, so that no name appears twice. */
+function matchSquadsByName(guest: LocalDatabase, database: LocalDatabase): IdReplacements {
+  const accountSquads = [...database.getState().squads.values()];
+  const replacements = new Map<string, string>();
+  for (const { id, name } of guest.getState().squads.values()) {
+    const squad = accountSquads.find((other) => toNameKey(other.name) === toNameKey(name));
+    if (squad && !database.getEntry('squads', id)) replacements.set(id, squad.id);
+  }
+  return replacements;
+}
+
+/** Records keep their ids and versions, so a repeated upload overwrites no later edit. */
+function copyEntries(database: LocalDatabase, entries: SyncedEntry[]): Promise<void> {
+  return database.commitChanges(() =>
+    entries
+      .filter(({ collection, record }) => {
+        const existing = database.getEntry(collection, record.id);
+        return !isSyncedEntry(existing) || isNewerVersion(record, existing.record);
+      })
+      .map((entry) => ({ ...entry, record: { ...entry.record, ownerId: database.ownerId } }))
+      .map(toPendingChange),
+  );
+}
+
+/** Carries over the unsaved board, the ticks and the active squad, unless the account has its own. */
+async function copyPreferences(
+  guest: LocalDatabase,
+  database: LocalDatabase,
+  replacements: IdReplacements,
+): Promise<void> {
+  const preferences = replaceIds(guest.getState().preferences, replacements);
+  for (const [name, value] of Object.entries(preferences)) {
+    const accountValue = database.getState().preferences[name] ?? null;
+    if (accountValue === null) await database.writePreference(name, value);
+  }
+}
+
+/**
+ * Removes the guest's records that the server has accepted. If any others remain, so do the
+ * squads, under new ids: record ids are global, and the old ones now belong to the account.
+ */
+async function removeUploadedEntries(guest: LocalDatabase, database: LocalDatabase): Promise<void> {
+  const entries = listLiveEntries(guest);
+  const squads = entries.filter(({ collection }) => collection === 'squads');
+  const remaining = entries.filter(
+    ({ collection, record }) =>
+      collection !== 'squads' && database.getEntry(collection, record.id)?.pending !== false,
+  );
+  const newSquadIds = new Map(squads.map(({ record }) => [record.id, guest.services.createId()]));
+  const remainingSet = new Set(remaining);
+  const rewritten = remaining.length > 0 ? replaceIds([...squads, ...remaining], newSquadIds) : [];
+  await guest.commitChanges(() => [
+    ...rewritten.map(toPendingChange),
+    ...entries
+      .filter((entry) => !remainingSet.has(entry))
+      .map(({ collection, record }) => ({ collection, id: record.id, entry: null })),
+  ]);
+  // Every guest record counts as unsynced, so this removes only the preferences.
+  await LocalDatabase.clear(GUEST_OWNER_ID, guest.services, { keepUnsynced: true });
+}
+
+/**
+ * Moves the guest's records into the signed-in account, of the players only `playerIds`. The
+ * guest's data stays untouched until the server has answered for every record.
+ */
+export async function uploadGuestData(
+  { services, session, database }: AppContextValue,
+  playerIds: readonly string[],
+): Promise<void> {
+  await session.syncNow();
+  const guest = await openGuestDatabase(services);
+  const squadIds = matchSquadsByName(guest, database);
+  const entries = listLiveEntries(guest).filter(({ collection, record: { id } }) =>
+    collection === 'players' ? playerIds.includes(id) : !squadIds.has(id),
+  );
+  await copyEntries(database, replaceIds(entries, squadIds));
+  await copyPreferences(guest, database, squadIds);
+  await session.syncNow();
+  await removeUploadedEntries(guest, database);
+}
