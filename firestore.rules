@@ -32,8 +32,9 @@ service cloud.firestore {
       return isInteger(value, 0, 100000000000000);
     }
 
+    // A pattern counts code points, as zod does; size() counts an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isList(value, maxLength) {
