@@ -8,15 +8,12 @@ interface CommandOptions {
   cwd?: string;
   /** Added to the environment of this process. */
   env?: Record<string, string>;
+  /** Terminates the command when it aborts. */
+  signal?: AbortSignal;
 }
 
 /** Lets Expo's commands work without internet access. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-
-export function startCommand(command: string, args: string[], options: CommandOptions = {}) {
-  const env = { ...process.env, ...options.env };
-  return spawn(command, args, { stdio: 'inherit', cwd: options.cwd, env });
-}
 
 /** Resolves with the exit code, or with null when a signal ended the process. */
 export async function waitForExit(child: ChildProcess): Promise<number | null> {
@@ -24,9 +21,17 @@ export async function waitForExit(child: ChildProcess): Promise<number | null> {
   return child.exitCode;
 }
 
-export async function runCommand(command: string, args: string[], options?: CommandOptions) {
-  const exitCode = await waitForExit(startCommand(command, args, options));
-  if (exitCode !== 0) throw new CommandError(`"${[command, ...args].join(' ')}" failed.`);
+export async function runCommand(command: string, args: string[], options: CommandOptions = {}) {
+  const { cwd, env, signal } = options;
+  const commandLine = [command, ...args].join(' ');
+  signal?.throwIfAborted();
+  console.log(`\n> ${commandLine}`);
+  const child = spawn(command, args, { stdio: 'inherit', cwd, env: { ...process.env, ...env } });
+  const terminateChild = () => child.kill();
+  signal?.addEventListener('abort', terminateChild);
+  const exitCode = await waitForExit(child);
+  signal?.removeEventListener('abort', terminateChild);
+  if (exitCode !== 0) throw new CommandError(`"${commandLine}" failed.`);
 }
 
 /** Runs the main function of a script and sets the exit code from its outcome. */

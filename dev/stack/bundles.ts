@@ -4,7 +4,14 @@ import path from 'node:path';
 import * as esbuild from 'esbuild';
 
 import { getFunctionsBuildOptions } from '../../scripts/functionsBuild';
-import { getHostingUrl, getSmtpUrl, ROOT_DIRECTORY, type StackSettings } from './settings';
+import { getPublicPageBuildOptions } from '../../scripts/publicPageBuild';
+import {
+  getHostingDirectory,
+  getHostingUrl,
+  getSmtpUrl,
+  ROOT_DIRECTORY,
+  type StackSettings,
+} from './settings';
 
 /** Writes changed files only, and keeps the last good output, which esbuild deletes on an error. */
 const outputWriter: esbuild.Plugin = {
@@ -37,6 +44,7 @@ export async function createBundles(settings: StackSettings): Promise<esbuild.Bu
 
   const buildOptions: esbuild.BuildOptions[] = [
     getFunctionsBuildOptions(path.join(ROOT_DIRECTORY, 'dev/functions.ts'), functionsDirectory),
+    getPublicPageBuildOptions(getHostingDirectory(settings)),
   ];
   return Promise.all(
     buildOptions.map((options) =>

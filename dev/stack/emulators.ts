@@ -66,6 +66,7 @@ function getArguments({ dataDirectory }: StackSettings): string[] {
 export async function startEmulators(
   settings: StackSettings,
   signal: AbortSignal,
+  onAuthLink?: (logLine: string) => void,
 ): Promise<Emulators> {
   const configPath = path.join(settings.buildDirectory, 'firebase.json');
   writeFileSync(configPath, JSON.stringify(createConfig(settings), null, 2));
@@ -102,6 +103,8 @@ export async function startEmulators(
 
   const isReady = await new Promise<boolean>((resolve) => {
     createInterface(child.stdout).on('line', (line) => {
+      // The Auth emulator logs these links instead of emailing them.
+      if (/To (verify the email|reset the password)/.test(line)) onAuthLink?.(line);
       if (line.includes('All emulators ready')) resolve(true);
       if (line.includes('Failed to load function definition')) resolve(false);
     });

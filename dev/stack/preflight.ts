@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 import { CommandError } from '../../scripts/commands';
+import type { StackSettings } from './settings';
 
 /** Throws unless `command` runs successfully with `args`. */
 export function assertInstalled(command: string, args: string[], installHint: string): void {
@@ -23,4 +24,10 @@ export async function assertPortAvailable(host: string, port: number, name: stri
     );
   }
   await once(server.close(), 'close');
+}
+
+export async function assertStackCanStart({ host, ports }: StackSettings): Promise<void> {
+  for (const [name, port] of Object.entries(ports)) await assertPortAvailable(host, port, name);
+  assertInstalled('java', ['-version'], 'The Firestore emulator needs Java 17 or later.');
+  assertInstalled('firebase', ['--version'], 'Run "npm install -g firebase-tools@14".');
 }

@@ -2,19 +2,14 @@ import { CommandError } from '../../scripts/commands';
 import { createBundles } from './bundles';
 import { getLogPath, startEmulators } from './emulators';
 import { startInbox, type StoredMessage } from './inbox';
-import { assertInstalled, assertPortAvailable } from './preflight';
 import type { StackSettings } from './settings';
 
 interface StackOptions {
   /** Rebuilds the functions and the public page when a source file changes. */
   watch?: boolean;
   onMessage?: (message: StoredMessage) => void;
-}
-
-async function assertStackCanStart({ host, ports }: StackSettings): Promise<void> {
-  for (const [name, port] of Object.entries(ports)) await assertPortAvailable(host, port, name);
-  assertInstalled('java', ['-version'], 'The Firestore emulator needs Java 17 or later.');
-  assertInstalled('firebase', ['--version'], 'Run "npm install -g firebase-tools@14".');
+  /** Receives the log line of each email verification or password reset link. */
+  onAuthLink?: (logLine: string) => void;
 }
 
 /**
@@ -26,7 +21,6 @@ export async function runWithStack(
   options: StackOptions,
   task: (signal: AbortSignal) => Promise<void>,
 ): Promise<void> {
-  await assertStackCanStart(settings);
   console.log('Starting the Firebase emulators…');
 
   const controller = new AbortController();
@@ -43,7 +37,7 @@ export async function runWithStack(
     cleanUpSteps.push(await startInbox(settings, options.onMessage));
 
     controller.signal.throwIfAborted();
-    const emulators = await startEmulators(settings, controller.signal);
+    const emulators = await startEmulators(settings, controller.signal, options.onAuthLink);
     cleanUpSteps.push(emulators.stop);
     void emulators.exited.then(() =>
       controller.abort(new CommandError(`The emulators stopped. See ${getLogPath(settings)}.`)),

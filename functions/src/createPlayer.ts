@@ -7,6 +7,9 @@ import { getRemainingPlayerCount } from '@/domain/tiers';
 import { getTier, getUserReference } from './accounts';
 import type { CallableHandler } from './callable';
 
+/** Concurrent calls of one account count the same players, so they abort one another. */
+const TRANSACTION_OPTIONS = { maxAttempts: 10 };
+
 /** Creates a player within the tier's limit. A repeated call keeps the newer of both versions. */
 export const createPlayer: CallableHandler<'createPlayer'> = async (context, caller, request) => {
   const { firestore } = context;
@@ -39,5 +42,5 @@ export const createPlayer: CallableHandler<'createPlayer'> = async (context, cal
     }
     transaction.set(reference, player);
     return { player };
-  });
+  }, TRANSACTION_OPTIONS);
 };

@@ -1,5 +1,5 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
-import type { CollectionReference } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
@@ -54,19 +54,22 @@ export const deleteAccount: CallableHandler<'deleteAccount'> = async (context, c
 };
 
 /**
- * Repeats every recent deletion, which completes interrupted ones and removes what a request in
- * flight wrote afterwards. A marker is removed once the Auth user has been gone for
- * `MARKER_RETENTION_MS`, when no ID token of the account can still be valid.
+ * Completes an interrupted deletion, and removes what a request in flight wrote afterwards. The
+ * marker is removed `MARKER_RETENTION_MS` after completion, when every ID token has expired.
  */
+export async function retryDeletion(context: ServerContext, marker: DocumentSnapshot) {
+  await deleteAccountData(context, marker.id);
+  const now = context.getNow();
+  const completedAt: number | undefined = marker.get('completedAt');
+  if (completedAt === undefined) await marker.ref.update({ completedAt: now });
+  else if (now - completedAt >= MARKER_RETENTION_MS) await marker.ref.delete();
+}
+
 export async function retryAccountDeletions(context: ServerContext): Promise<void> {
   const markers = await context.firestore.collection('accountDeletions').get();
   for (const marker of markers.docs) {
     try {
-      await deleteAccountData(context, marker.id);
-      const now = context.getNow();
-      const completedAt: number | undefined = marker.get('completedAt');
-      if (completedAt === undefined) await marker.ref.update({ completedAt: now });
-      else if (now - completedAt >= MARKER_RETENTION_MS) await marker.ref.delete();
+      await retryDeletion(context, marker);
     } catch (error) {
       logger.error(`Deletion of account ${marker.id} failed and will be retried`, error);
     }
