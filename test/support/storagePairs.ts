@@ -12,13 +12,18 @@ export function assignOwner(records, ownerId) {
 }
 
 /** Returns the storage pairs of a device that holds `records` and `preferences`. */
-export function toStoragePairs({ records = {}, preferences = {}, ownerId = GUEST_OWNER_ID }) {
+export function toStoragePairs({
+  records = {},
+  preferences = {},
+  ownerId = GUEST_OWNER_ID,
+  isPending = ownerId === GUEST_OWNER_ID,
+}) {
   const prefix = getKeyPrefix(ownerId);
   const ownedRecords = assignOwner(records, ownerId);
   const recordPairs = [...OWNER_COLLECTIONS, ...SERVER_COLLECTIONS].flatMap((collection) =>
     (ownedRecords[collection] ?? []).map((record) => [
       prefix + getEntryKey(collection, record.id),
-      serializeEntry({ collection, record, pending: ownerId === GUEST_OWNER_ID }),
+      serializeEntry({ collection, record, pending: isPending }),
     ]),
   );
   const preferencePairs = Object.entries(preferences).map(([name, value]) => [
