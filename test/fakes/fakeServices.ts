@@ -59,7 +59,7 @@ export function createFakeServices({
       shareTextFile: jest.fn().mockResolvedValue('shared'),
       shareImage: jest.fn().mockResolvedValue('shared'),
     },
-    pushGateway: createFakePushGateway(),
+    pushGateway: createFakePushGateway('granted'),
     billing: createFakeBilling({ storage, createId }),
     websiteUrl: 'https://evensides.example',
   };
