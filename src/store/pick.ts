@@ -1,0 +1,132 @@
+import * as z from 'zod';
+
+import { isTombstone } from '@/domain/collections';
+import { DAY_MS } from '@/domain/dates';
+import { UserFacingError } from '@/domain/errors';
+import { idSchema, teamSizeSchema } from '@/domain/fields';
+import { DEFAULT_TEAM_SIZE, MAX_POOL_SIZE } from '@/domain/limits';
+import { matchSchema, type Match, type Player } from '@/domain/records';
+
+import type { DatabaseState } from './databaseState';
+import type { LocalDatabase } from './localDatabase';
+import { memoizeByIdentity } from './memoize';
+import { setSquadMembership } from './players';
+import { definePreference } from './preferences';
+import { selectSquadPlayers } from './selectors';
+
+const detailsSchema = matchSchema
+  .pick({
+    id: true,
+    kickoff: true,
+    pitch: true,
+    teamAStyleId: true,
+    teamBStyleId: true,
+    fixtureId: true,
+    fixtureDate: true,
+  })
+  .partial();
+
+const pickStateSchema = z.object({
+  /** May hold ids of players who were deleted or left the squad; see `getSelectedPlayers`. */
+  playerIds: z.array(idSchema),
+  size: teamSizeSchema,
+  /** The match that the teams are for; null for a match that starts about now. */
+  details: detailsSchema.nullable(),
+});
+
+export type PickDetails = z.infer<typeof detailsSchema>;
+export type PickState = z.infer<typeof pickStateSchema>;
+
+const DEFAULT_PICK_STATE: PickState = { playerIds: [], size: DEFAULT_TEAM_SIZE, details: null };
+
+const pickStatesPreference = definePreference(
+  'pickStates',
+  z.record(z.string(), pickStateSchema),
+  {},
+);
+
+function getOccurrenceKey({ fixtureId, fixtureDate }: Partial<Match>): string {
+  return `${fixtureId}:${fixtureDate}`;
+}
+
+/** The ids and fixture occurrence keys of all matches that are no longer drafts. */
+const getCompletedKeys = memoizeByIdentity((matches: DatabaseState['matches']) => {
+  const keys = new Set<string | undefined>();
+  for (const match of matches.values()) {
+    if (match.status === 'draft') continue;
+    keys.add(match.id);
+    if (match.fixtureId) keys.add(getOccurrenceKey(match));
+  }
+  return keys;
+});
+
+const removeDetails = memoizeByIdentity((pick: PickState) => ({ ...pick, details: null }));
+
+/** Returns a stable reference. `details` is null once the match that it describes has teams. */
+export function selectPickState(state: DatabaseState, squadId: string): PickState {
+  const pick = pickStatesPreference.selectValue(state)[squadId] ?? DEFAULT_PICK_STATE;
+  if (!pick.details) return pick;
+  const completedKeys = getCompletedKeys(state.matches);
+  const hasTeams =
+    completedKeys.has(pick.details.id) || completedKeys.has(getOccurrenceKey(pick.details));
+  return hasTeams ? removeDetails(pick) : pick;
+}
+
+/** Returns the details for Balance, or null when their match is deleted or half a day in the past. */
+export function getPickDetails(
+  database: LocalDatabase,
+  squadId: string,
+  now: number,
+): PickDetails | null {
+  const { details } = selectPickState(database.getState(), squadId);
+  if (!details) return null;
+  const entry = details.id ? database.getEntry('matches', details.id) : undefined;
+  const draft = details.id ? database.getState().matches.get(details.id) : undefined;
+  const kickoff = draft?.kickoff ?? details.kickoff ?? now;
+  return isTombstone(entry?.record) || kickoff < now - DAY_MS / 2 ? null : details;
+}
+
+/** Returns the ticked members of the squad in alphabetical order. */
+export function getSelectedPlayers(state: DatabaseState, squadId: string): Player[] {
+  const selectedIds = new Set(selectPickState(state, squadId).playerIds);
+  return selectSquadPlayers(state, squadId).filter(({ id }) => selectedIds.has(id));
+}
+
+/** Rejects when `changes.playerIds` exceeds `MAX_POOL_SIZE`. */
+export async function updatePickState(
+  database: LocalDatabase,
+  squadId: string,
+  changes: Partial<PickState>,
+): Promise<void> {
+  if (new Set(changes.playerIds).size > MAX_POOL_SIZE) {
+    throw new UserFacingError(`You can tick up to ${MAX_POOL_SIZE} players at once.`);
+  }
+  const state = database.getState();
+  await pickStatesPreference.setValue(database, {
+    ...pickStatesPreference.selectValue(state),
+    [squadId]: { ...selectPickState(state, squadId), ...changes },
+  });
+}
+
+export function setPlayerSelected(
+  database: LocalDatabase,
+  squadId: string,
+  playerId: string,
+  isSelected: boolean,
+): Promise<void> {
+  const otherIds = getSelectedPlayers(database.getState(), squadId)
+    .map(({ id }) => id)
+    .filter((id) => id !== playerId);
+  const playerIds = isSelected ? [...otherIds, playerId] : otherIds;
+  return updatePickState(database, squadId, { playerIds });
+}
+
+/** Ticks exactly `playerIds`, first adding to the squad those who are not in it. */
+export async function replaceSelection(
+  database: LocalDatabase,
+  squadId: string,
+  playerIds: string[],
+): Promise<void> {
+  await setSquadMembership(database, squadId, playerIds, true);
+  await updatePickState(database, squadId, { playerIds });
+}
