@@ -1,3 +1,4 @@
+import type { Side } from './lineup';
 import type { Match, TeamStyle } from './records';
 
 export type TeamAppearance = Pick<TeamStyle, 'id' | 'name' | 'colour'>;
@@ -35,4 +36,21 @@ export function resolveTeams(
   const teamA = findStyle(teamAStyleId) ?? (teamBStyleId === REDS.id ? BLUES : REDS);
   const teamB = findStyle(teamBStyleId) ?? (teamA === BLUES ? REDS : BLUES);
   return { teamA, teamB };
+}
+
+/** Gives `styleId` to `side`. When the other side has it, the two sides exchange styles. */
+export function assignTeamStyle(
+  { teamAStyleId, teamBStyleId }: TeamStyleIds,
+  side: Side,
+  styleId: string,
+): TeamStyleIds {
+  return side === 'teamA'
+    ? {
+        teamAStyleId: styleId,
+        teamBStyleId: teamBStyleId === styleId ? teamAStyleId : teamBStyleId,
+      }
+    : {
+        teamAStyleId: teamAStyleId === styleId ? teamBStyleId : teamAStyleId,
+        teamBStyleId: styleId,
+      };
 }

@@ -86,3 +86,23 @@ export const avatarColourPairs = [
   ['#FADAE3', '#771636'],
   ['#F6F0C8', '#564A08'],
 ] as const;
+
+/** The shirt colours that a custom team can choose, by accessible name. */
+export const shirtColours = {
+  Red: '#E5383B',
+  Claret: '#7A1F3D',
+  Orange: '#FF8A1F',
+  Amber: '#F5B301',
+  Yellow: '#FDE047',
+  Lime: '#A3E635',
+  Green: '#16A34A',
+  Teal: '#14A39A',
+  'Sky blue': '#6CC3F5',
+  Blue: '#2F6FED',
+  Navy: '#172B69',
+  Purple: '#8B5CF6',
+  Pink: '#EC5FA8',
+  White: '#F8FAFC',
+  Grey: '#8A94A6',
+  Black: '#171A21',
+};
