@@ -30,9 +30,45 @@
   overflow: hidden;
   border-radius: var(--radius-card);
   background: var(--pitch-dark)
-    repeating-linear-gradient(90deg, transparent 0 10%, var(--pitch-light) 10% 20%);
+    repeating-linear-gradient(
+      var(--stripe-angle, 90deg),
+      transparent 0 10%,
+      var(--pitch-light) 10% 20%
+    );
   color: var(--on-fill);
   text-align: center;
+}
+
+.pitch[data-orientation='portrait'] {
+  --stripe-angle: 180deg;
+}
+
+.pitch-markings {
+  width: 100%;
+  height: 100%;
+  fill: none;
+  stroke: var(--pitch-line);
+  stroke-opacity: 0.7;
+  stroke-width: 1.5;
+}
+
+.pitch-marker {
+  position: absolute;
+}
+
+.pitch-marker .shirt {
+  width: 32px;
+  margin: 0 auto;
+}
+
+/* In pixels, so that labels never overlap; the line-up card lists the names in scalable text. */
+.pitch-marker p {
+  overflow: hidden;
+  font-size: 12px;
+  font-weight: 700;
+  line-height: 16px;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .draft {

@@ -91,7 +91,7 @@
 }
 
 .skeleton-pitch {
-  aspect-ratio: 358 / 230;
+  aspect-ratio: 358 / 244;
   border-radius: var(--radius-card);
   background: var(--border);
 }
