@@ -14,3 +14,14 @@ export function shuffle<Item>(items: readonly Item[], random: Random): Item[] {
   }
   return shuffled;
 }
+
+/** Returns a deterministic generator (mulberry32) of numbers in [0, 1). */
+export function createSeededRandom(seed: number): Random {
+  let state = seed >>> 0;
+  return () => {
+    state = (state + 0x6d2b79f5) >>> 0;
+    let mixed = Math.imul(state ^ (state >>> 15), state | 1);
+    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
+    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
+  };
+}
