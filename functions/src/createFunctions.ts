@@ -7,6 +7,7 @@ import { createPlayer } from './createPlayer';
 import { deleteAccount, retryAccountDeletions } from './deleteAccount';
 import { createLinkFunctions } from './links/createLinkFunctions';
 import { saveTeamStyle } from './saveTeamStyle';
+import { sendTeamSheet } from './sendTeamSheet';
 import type { ServerContext } from './serverContext';
 import { verifyPurchase } from './verifyPurchase';
 
@@ -14,6 +15,10 @@ import { verifyPurchase } from './verifyPurchase';
 export function createFunctions(context: ServerContext) {
   return {
     ...createLinkFunctions(context),
+    sendTeamSheet: createCallable(context, 'sendTeamSheet', sendTeamSheet, {
+      secrets: context.mailSecrets,
+      memory: '512MiB',
+    }),
     createPlayer: createCallable(context, 'createPlayer', createPlayer),
     saveTeamStyle: createCallable(context, 'saveTeamStyle', saveTeamStyle),
     verifyPurchase: createCallable(context, 'verifyPurchase', verifyPurchase),

@@ -1,5 +1,6 @@
 // ZWJ and ZWNJ (U+200C, U+200D) are excluded: emoji sequences and Persian spelling need them.
-const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const INVISIBLE_CHARACTERS =
+  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFE\uFFFF]/g;
 const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 const UNPAIRED_SURROGATES = /\p{Cs}/gu;
 const EDGE_SPACES_AND_JOINERS = /^[ \u200C\u200D]+|[ \u200C\u200D]+$/g;

@@ -47,3 +47,7 @@ test('sortByName ignores case and accents', () => {
   const sorted = sortByName([{ name: 'Zoë' }, { name: 'Łukasz' }, { name: 'ana' }]);
   expect(sorted.map(({ name }) => name)).toEqual(['ana', 'Łukasz', 'Zoë']);
 });
+
+it('removes U+FFFE and U+FFFF, which XML attachments must not contain', () => {
+  expect(normalizeText('Sam\uFFFE\uFFFF')).toBe('Sam');
+});

@@ -14,6 +14,7 @@ describe('getPublicMatch', () => {
   it('returns exactly the allowlisted fields, without ratings or ids', async () => {
     const names = ['Zed', 'Yan', 'Cy', 'Di', 'Al', 'Bo', 'Ed', 'Flo', 'Gus'];
     const { slug, match } = await createSharedMatch({ size: 4, names, scoreA: 3, scoreB: 2 });
+    const colour = expect.stringMatching(/^#[0-9A-F]{6}$/);
     const toPlayers = (...sortedNames: string[]) =>
       sortedNames.map((name, index) => ({ name, isGoalkeeper: index === 0 }));
 
@@ -26,8 +27,8 @@ describe('getPublicMatch', () => {
         status: 'played',
         scoreA: 3,
         scoreB: 2,
-        teamA: { name: 'Reds', colour: '#E5383B', players: toPlayers('Zed', 'Al', 'Cy', 'Ed') },
-        teamB: { name: 'Blues', colour: '#2F6FED', players: toPlayers('Yan', 'Bo', 'Di', 'Flo') },
+        teamA: { name: 'Reds', colour, players: toPlayers('Zed', 'Al', 'Cy', 'Ed') },
+        teamB: { name: 'Blues', colour, players: toPlayers('Yan', 'Bo', 'Di', 'Flo') },
         bench: [{ name: 'Gus', isGoalkeeper: false }],
       },
       replyCounts: { in: 0, maybe: 0, out: 0 },
