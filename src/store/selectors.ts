@@ -10,7 +10,10 @@ import { memoizeByIdentity } from './memoize';
 
 const NO_RECORDS: readonly never[] = [];
 
-function groupByKeys<Item>(items: readonly Item[], getKeys: (item: Item) => readonly string[]) {
+export function groupByKeys<Item>(
+  items: readonly Item[],
+  getKeys: (item: Item) => readonly string[],
+) {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     for (const key of getKeys(item)) {

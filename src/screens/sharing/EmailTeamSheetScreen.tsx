@@ -1,3 +1,36 @@
-export function EmailTeamSheetScreen() {
-  return null;
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { ScreenProps } from '@/navigation/routes';
+import { useDatabase, useSession } from '@/store/appContext';
+
+import { EMAIL_SCREEN_TITLE, EmailTeamSheetForm } from './EmailTeamSheetForm';
+
+export function EmailTeamSheetScreen({ route, navigation }: ScreenProps<'EmailTeamSheet'>) {
+  const match = useDatabase((state) => state.matches.get(route.params.matchId));
+  const isGuest = useSession((state) => !state.account);
+  const goBack = useGoBack();
+  if (!match) return <MissingRecordScreen noun="Match" />;
+  if (!isGuest && match.status !== 'draft') return <EmailTeamSheetForm match={match} />;
+
+  return (
+    <Screen header={<StackHeader title={EMAIL_SCREEN_TITLE} />}>
+      {isGuest ? (
+        <EmptyState
+          icon="mail"
+          title="Sign in to send email"
+          message="A free account can email the team sheet as a PDF, Word, Excel, CSV or text file."
+        >
+          <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+        </EmptyState>
+      ) : (
+        <EmptyState icon="mail" title="No teams yet" message="Pick the teams, then email them.">
+          <Button label="Go back" variant="secondary" onPress={goBack} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
 }
