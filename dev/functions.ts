@@ -28,6 +28,7 @@ const functions = createFunctions({
 const runScheduledFunctions = onRequest({ region: FUNCTIONS_REGION }, async (_, response) => {
   const event = { scheduleTime: new Date().toISOString() };
   await functions.retryAccountDeletions.run(event);
+  await functions.sweepReminderJobs.run(event);
   response.sendStatus(204);
 });
 

@@ -6,6 +6,7 @@ import { createCallable } from './callable';
 import { createPlayer } from './createPlayer';
 import { deleteAccount, retryAccountDeletions } from './deleteAccount';
 import { createLinkFunctions } from './links/createLinkFunctions';
+import { createReminderFunctions } from './reminders/createReminderFunctions';
 import { saveTeamStyle } from './saveTeamStyle';
 import { sendTeamSheet } from './sendTeamSheet';
 import type { ServerContext } from './serverContext';
@@ -15,6 +16,7 @@ import { verifyPurchase } from './verifyPurchase';
 export function createFunctions(context: ServerContext) {
   return {
     ...createLinkFunctions(context),
+    ...createReminderFunctions(context),
     sendTeamSheet: createCallable(context, 'sendTeamSheet', sendTeamSheet, {
       secrets: context.mailSecrets,
       memory: '512MiB',

@@ -18,7 +18,7 @@ export function SizePicker({
   value: number;
   onChange(size: number): unknown;
 }) {
-  const styles = useStyles();
+  const styles = useOptionStyles();
   return (
     <View role="radiogroup" aria-label="Players a side" style={styles.row}>
       {SIZES.map((size) => {
@@ -47,7 +47,8 @@ export function SizePicker({
   );
 }
 
-const useStyles = createThemedStyles(({ colours }) => ({
+/** The look of a row of exclusive options. */
+export const useOptionStyles = createThemedStyles(({ colours }) => ({
   row: { flexDirection: 'row', gap: spacing.xs },
   option: {
     minHeight: MIN_TOUCH_SIZE,

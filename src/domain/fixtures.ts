@@ -1,4 +1,11 @@
-import { DAY_MS, formatKickoff, formatTime, MINUTE_MS, toCalendarDate } from './dates';
+import {
+  DAY_MS,
+  formatKickoff,
+  formatTime,
+  MINUTE_MS,
+  toCalendarDate,
+  WEEKDAY_NAMES,
+} from './dates';
 import { MAX_SKIPPED_DATE_COUNT } from './limits';
 import type { Fixture, Match } from './records';
 
@@ -137,4 +144,9 @@ export function formatRelativeKickoff(kickoff: number, now: number): string {
   if (date === addDays(today, 1)) return `Tomorrow, ${time}`;
   if (date === addDays(today, -1)) return `Yesterday, ${time}`;
   return formatKickoff(kickoff, now);
+}
+
+/** Returns "Thursdays, 19:00". */
+export function formatFixtureTime(fixture: Pick<Fixture, 'weekday' | 'kickoffTime'>): string {
+  return `${WEEKDAY_NAMES[fixture.weekday]}s, ${fixture.kickoffTime}`;
 }

@@ -13,6 +13,15 @@ export interface PitchTime {
   zoneName: string;
 }
 
+/** Returns UTC for a zone that the organiser's device knows but this runtime's database lacks. */
+export function resolveTimeZone(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat('en-GB', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return 'UTC';
+  }
+}
+
 function createFormatter(timeZone: string): Intl.DateTimeFormat {
   const options = {
     weekday: 'long',
@@ -24,12 +33,7 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat {
     hourCycle: 'h23',
     timeZoneName: 'short',
   } as const;
-  try {
-    return new Intl.DateTimeFormat('en-GB', { ...options, timeZone });
-  } catch {
-    // The organiser's device can report a zone that is newer than this runtime's database.
-    return new Intl.DateTimeFormat('en-GB', { ...options, timeZone: 'UTC' });
-  }
+  return new Intl.DateTimeFormat('en-GB', { ...options, timeZone: resolveTimeZone(timeZone) });
 }
 
 /** Formats `kickoff` in the match's `timeZone`, for the server and the public page. */

@@ -9,7 +9,7 @@ import { useApp, useSession } from '@/store/appContext';
 import { spacing } from '@/theme';
 
 /** Renders nothing for a guest or a verified account. */
-export function VerifyEmailNotice() {
+export function VerifyEmailNotice({ purpose = 'email team sheets' }: { purpose?: string }) {
   const { services, session } = useApp();
   const account = useSession((state) => state.account);
   if (!account || account.emailVerified) return null;
@@ -35,7 +35,7 @@ export function VerifyEmailNotice() {
         icon="mail-unread"
         tone="warning"
         title="Confirm your email"
-        subtitle={`To email team sheets, open the link we sent to ${account.email}.`}
+        subtitle={`To ${purpose}, open the link we sent to ${account.email}.`}
       />
       <ButtonRow>
         <Button label="Send again" variant="secondary" size="small" onPress={resendEmail} />

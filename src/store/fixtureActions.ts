@@ -1,0 +1,76 @@
+import { getDeviceTimeZone } from '@/domain/dates';
+import { updateSkippedDates, type Occurrence } from '@/domain/fixtures';
+import type { Fixture, RecordInput } from '@/domain/records';
+
+import { toMatchDetails } from './fixtures';
+import type { LocalDatabase } from './localDatabase';
+import { selectPickState, updatePickState } from './pick';
+import { deleteRecord, saveRecord, updateRecord } from './recordActions';
+import { saveDefaultSquad, setActiveSquad } from './squads';
+
+export type FixtureFields = Omit<RecordInput<Fixture>, 'id' | 'timeZone' | 'skippedDates'>;
+
+/** Prefills Pick from `occurrence` and makes its squad the active one. */
+export async function pickTeamFor(database: LocalDatabase, occurrence: Occurrence): Promise<void> {
+  const { squadId, size } = occurrence.match ?? occurrence.fixture;
+  await Promise.all([
+    setActiveSquad(database, squadId),
+    updatePickState(database, squadId, { size, details: toMatchDetails(occurrence) }),
+  ]);
+}
+
+/** Removes the details that Pick took from `fixture`: of one `date`, or by default of any. */
+async function clearPickDetails(database: LocalDatabase, { id, squadId }: Fixture, date?: string) {
+  const { details } = selectPickState(database.getState(), squadId);
+  if (details?.fixtureId === id && (date === undefined || details.fixtureDate === date)) {
+    await updatePickState(database, squadId, { details: null });
+  }
+}
+
+export async function createFixture(database: LocalDatabase, fields: FixtureFields): Promise<void> {
+  await saveDefaultSquad(database);
+  await saveRecord(database, 'fixtures', {
+    ...fields,
+    id: database.services.createId(),
+    timeZone: getDeviceTimeZone(),
+    skippedDates: [],
+  });
+}
+
+/** The time zone changes only with the time, so an edit made abroad does not move the game. */
+export async function editFixture(
+  database: LocalDatabase,
+  fixture: Fixture,
+  fields: FixtureFields,
+) {
+  await updateRecord(database, 'fixtures', fixture.id, (current) => ({
+    ...fields,
+    timeZone: fields.kickoffTime === current.kickoffTime ? current.timeZone : getDeviceTimeZone(),
+  }));
+  await clearPickDetails(database, fixture);
+}
+
+export async function setOccurrenceSkipped(
+  database: LocalDatabase,
+  { fixture, date }: Occurrence,
+  isSkipped: boolean,
+): Promise<void> {
+  const now = database.services.getNow();
+  await updateRecord(database, 'fixtures', fixture.id, ({ skippedDates }) => ({
+    skippedDates: updateSkippedDates(skippedDates, { date, isSkipped, now }),
+  }));
+  await clearPickDetails(database, fixture, date);
+}
+
+/** Hides the fixture at once; nothing is written until `commit`. Its matches are kept. */
+export async function beginFixtureDeletion(database: LocalDatabase, fixture: Fixture) {
+  const setHidden = (isHidden: boolean) =>
+    database.setRecordHidden('fixtures', fixture.id, isHidden);
+  await clearPickDetails(database, fixture);
+  setHidden(true);
+  return {
+    undo: () => setHidden(false),
+    // After a failed write, the fixture is visible again.
+    commit: () => deleteRecord(database, 'fixtures', fixture.id).finally(() => setHidden(false)),
+  };
+}
