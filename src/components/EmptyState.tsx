@@ -2,28 +2,38 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '@/theme';
-import { DEFAULT_STYLE_IDS, resolveTeams } from '@/domain/teamStyles';
+import { DEFAULT_STYLE_IDS, resolveTeams, type MatchTeams } from '@/domain/teamStyles';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Shirt } from './Shirt';
 import { Text } from './Text';
 
-const { teamA, teamB } = resolveTeams(DEFAULT_STYLE_IDS, new Map());
+const DEFAULT_TEAMS = resolveTeams(DEFAULT_STYLE_IDS, new Map());
+
+interface ShirtsArtProps {
+  icon?: IconName;
+  size?: number;
+  teams?: MatchTeams;
+}
 
 /** Two shirts either side of a lime disc that holds `icon`, by default an equals sign. */
-export function ShirtsArt({ icon = 'reorder-two', size = 92 }: { icon?: IconName; size?: number }) {
+export function ShirtsArt({
+  icon = 'reorder-two',
+  size = 92,
+  teams = DEFAULT_TEAMS,
+}: ShirtsArtProps) {
   const styles = useStyles();
   return (
     <Row aria-hidden gap="xs" style={styles.art}>
       <View style={styles.leftShirt}>
-        <Shirt colour={teamA.colour} size={size} />
+        <Shirt colour={teams.teamA.colour} size={size} />
       </View>
       <View style={[styles.disc, { width: size / 2, height: size / 2 }]}>
         <Icon name={icon} size={size * 0.27} colour="onAccent" />
       </View>
       <View style={styles.rightShirt}>
-        <Shirt colour={teamB.colour} size={size} />
+        <Shirt colour={teams.teamB.colour} size={size} />
       </View>
     </Row>
   );
