@@ -7,6 +7,7 @@ import { idSchema, teamSizeSchema } from '@/domain/fields';
 import { DEFAULT_TEAM_SIZE, MAX_POOL_SIZE } from '@/domain/limits';
 import { matchSchema, type Match, type Player } from '@/domain/records';
 
+import type { MatchDetails } from './board';
 import type { DatabaseState } from './databaseState';
 import type { LocalDatabase } from './localDatabase';
 import { memoizeByIdentity } from './memoize';
@@ -34,7 +35,6 @@ const pickStateSchema = z.object({
   details: detailsSchema.nullable(),
 });
 
-export type PickDetails = z.infer<typeof detailsSchema>;
 export type PickState = z.infer<typeof pickStateSchema>;
 
 const DEFAULT_PICK_STATE: PickState = { playerIds: [], size: DEFAULT_TEAM_SIZE, details: null };
@@ -77,7 +77,7 @@ export function getPickDetails(
   database: LocalDatabase,
   squadId: string,
   now: number,
-): PickDetails | null {
+): MatchDetails | null {
   const { details } = selectPickState(database.getState(), squadId);
   if (!details) return null;
   const entry = details.id ? database.getEntry('matches', details.id) : undefined;

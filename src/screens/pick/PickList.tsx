@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ListCardItem } from '@/components/Card';
+import { ChoiceRow } from '@/components/ChoiceRows';
+import { scrollProps } from '@/components/ScrollArea';
+import { showToast } from '@/components/toast';
+import { searchPlayers } from '@/domain/nameMatching';
+import type { Player } from '@/domain/records';
+import { AddPlayerRow } from '@/screens/players/AddPlayerRow';
+import { openNewPlayerSheet } from '@/screens/players/NewPlayerSheet';
+import { getPlayerRowProps } from '@/screens/players/playerRowProps';
+import { useApp, useDatabase } from '@/store/appContext';
+import { selectPickState, setPlayerSelected } from '@/store/pick';
+import { selectSquadPlayers } from '@/store/selectors';
+import { createThemedStyles, spacing } from '@/theme';
+
+import { SelectionSummary } from './SelectionSummary';
+
+const STICKY_INDICES = [0];
+
+type PickItem = 'summary' | 'addPlayer' | Player;
+
+/** Subscribes to its own tick, so that a tap renders one row. */
+const PickRow = memo(function PickRow({ squadId, player }: { squadId: string; player: Player }) {
+  const { database } = useApp();
+  const isSelected = useDatabase((state) =>
+    selectPickState(state, squadId).playerIds.includes(player.id),
+  );
+  return (
+    <ChoiceRow
+      {...getPlayerRowProps(player)}
+      isChecked={isSelected}
+      onPress={() => setPlayerSelected(database, squadId, player.id, !isSelected)}
+    />
+  );
+});
+
+interface PickListProps {
+  squadId: string;
+  query: string;
+  /** Scrolls away with the list. */
+  header: ReactElement | null;
+  onSearch?(): void;
+}
+
+export function PickList({ squadId, query, header, onSearch }: PickListProps) {
+  const styles = useStyles();
+  const { database } = useApp();
+  const squadPlayers = useDatabase((state) => selectSquadPlayers(state, squadId));
+  const players = searchPlayers(squadPlayers, query);
+  const items: PickItem[] = ['summary', ...players, 'addPlayer'];
+
+  async function selectNewPlayer({ id, name }: Player) {
+    await setPlayerSelected(database, squadId, id, true);
+    showToast({ message: `${name} added and ticked` });
+  }
+
+  function openNewPlayerForm(name: string) {
+    openNewPlayerSheet(database, { squadId, name, onAdded: selectNewPlayer });
+  }
+
+  function renderItem(item: PickItem, index: number) {
+    if (item === 'summary') return <SelectionSummary squadId={squadId} onSearch={onSearch} />;
+    return (
+      <ListCardItem index={index - 1} count={items.length - 1}>
+        {item === 'addPlayer' ? (
+          <AddPlayerRow query={query} onPress={openNewPlayerForm} />
+        ) : (
+          <PickRow squadId={squadId} player={item} />
+        )}
+      </ListCardItem>
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => (typeof item === 'string' ? item : 'player')}
+      stickyHeaderIndices={STICKY_INDICES}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+      renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  content: { paddingBottom: spacing.sm },
+  // Opaque, because the list scrolls over the bottom edge of the header.
+  cell: { paddingHorizontal: spacing.lg, backgroundColor: colours.background },
+}));

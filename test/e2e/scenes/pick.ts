@@ -1,0 +1,44 @@
+import { buildFixture, buildSquad, NOW } from '../../support/factories';
+import { buildLongSquad, buildPickPreferences } from '../../support/pick';
+import { buildSeason } from '../../support/season';
+import type { Scenes } from '../support/scenes';
+
+function openPick(app, selectedCount, { records = buildSeason(), ...pickState } = {}) {
+  const preferences = buildPickPreferences(records.players.slice(0, selectedCount), pickState);
+  return app.openAsGuest({ records, preferences });
+}
+
+export const scenes: Scenes = {
+  'first-run': ({ app }) => app.openAsGuest(),
+  list: ({ app }) =>
+    openPick(app, 11, { records: { ...buildSeason(), fixtures: [buildFixture()] } }),
+  'empty-squad': ({ app }) => {
+    const squads = [buildSquad(), buildSquad({ id: 'squad-2', name: 'Sunday Sevens' })];
+    const records = { ...buildSeason({ matchCount: 0 }), squads };
+    return app.openAsGuest({ records, preferences: { activeSquadId: 'squad-2' } });
+  },
+  'too-few': async ({ app, page }) => {
+    await openPick(app, 9);
+    await app.tap('Balance');
+    await page.getByRole('dialog').waitFor();
+  },
+  'unsaved-board': async ({ app, page }) => {
+    const details = { kickoff: NOW + 50 * 3_600_000, pitch: 'Hackney Marshes' };
+    await openPick(app, 23, { records: buildLongSquad(), size: 11, details });
+    await app.tap('Balance');
+    await page.waitForURL('/teams');
+    await app.tap('Back');
+    await page.getByText('Back to your teams').waitFor();
+  },
+  search: async ({ app, page }) => {
+    await openPick(app, 6, { records: buildLongSquad() });
+    await app.tap('Search squad');
+    await page.getByRole('searchbox').fill('luka');
+    await page.getByText('Add “luka”').waitFor();
+  },
+  'new-player': async ({ app, page }) => {
+    await openPick(app, 4, { records: buildSeason({ matchCount: 0, playerCount: 4 }) });
+    await app.tap('Add someone new');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Jess Moore');
+  },
+};
