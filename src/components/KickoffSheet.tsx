@@ -20,6 +20,8 @@ interface KickoffSheetProps {
   submitLabel?: string;
   /** The sheet closes once a returned promise resolves, and stays open when it rejects. */
   onSubmit(details: KickoffDetails): unknown;
+  /** False when the caller closes the sheet, such as after a save warning. */
+  closesOnSubmit?: boolean;
   onClose(): void;
 }
 
@@ -30,6 +32,7 @@ export function KickoffSheet({
   subtitle,
   submitLabel = 'Done',
   onSubmit,
+  closesOnSubmit = true,
   onClose,
 }: KickoffSheetProps) {
   const { control, handleSubmit, formState } = useForm({
@@ -39,7 +42,7 @@ export function KickoffSheet({
   const { runAction: submitForm, isPending } = useAsyncAction(() =>
     handleSubmit(async (values) => {
       await onSubmit(values);
-      onClose();
+      if (closesOnSubmit) onClose();
     })(),
   );
   return (

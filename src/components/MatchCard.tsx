@@ -1,5 +1,185 @@
-import type { Match } from '@/domain/records';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-export function MatchCard(_props: { match: Match }) {
-  return null;
+import { formatDate, formatKickoff, formatTime } from '@/domain/dates';
+import { applyCurrentNames, sortForDisplay, type Side } from '@/domain/lineup';
+import {
+  formatResult,
+  formatSideCounts,
+  getMatchState,
+  getScore,
+  getWinningSide,
+  hasTeams,
+  MATCH_STATE_LABELS,
+} from '@/domain/matchState';
+import { getShortNames } from '@/domain/names';
+import type { Match } from '@/domain/records';
+import type { TeamAppearance } from '@/domain/teamStyles';
+import { useNow } from '@/hooks/useNow';
+import { useTeams } from '@/hooks/useTeams';
+import { OutstandingFeeBadge } from '@/screens/fees/OutstandingFeeBadge';
+import { useDatabase } from '@/store/appContext';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+import { Badge } from './Badge';
+import { Button } from './Button';
+import { Column, layoutStyles, Row } from './layout';
+import { Shirt } from './Shirt';
+import { Text } from './Text';
+
+function useSideNames(match: Match): Record<Side, string> {
+  const players = useDatabase((state) => state.players);
+  const lineup = applyCurrentNames(match.lineup, players);
+  const shortNames = getShortNames([...lineup.teamA, ...lineup.teamB]);
+  const formatSide = (side: Side) =>
+    sortForDisplay(lineup[side])
+      .map(({ id }) => shortNames.get(id))
+      .join(', ');
+  return { teamA: formatSide('teamA'), teamB: formatSide('teamB') };
 }
+
+function TeamLabel(props: { team: TeamAppearance; side: Side; isMuted: boolean }) {
+  const styles = useStyles();
+  const isTeamB = props.side === 'teamB';
+  return (
+    <Row aria-hidden fill style={[styles.passive, styles.team, isTeamB && styles.reversed]}>
+      <Shirt colour={props.team.colour} size={30} />
+      <Text
+        variant="label"
+        colour={props.isMuted ? 'textMuted' : 'text'}
+        align={isTeamB ? 'right' : 'left'}
+        numberOfLines={2}
+        style={layoutStyles.shrink}
+      >
+        {props.team.name}
+      </Text>
+    </Row>
+  );
+}
+
+/** The score or, without one, the kick-off time or "Called off". */
+function Outcome({ match }: { match: Match }) {
+  const score = getScore(match);
+  if (match.status === 'cancelled') return <Badge label={MATCH_STATE_LABELS.cancelled} />;
+  if (!score) return <Text variant="heading">{formatTime(match.kickoff)}</Text>;
+  const winningSide = getWinningSide(score);
+  return (
+    <Text variant="title" colour="textMuted">
+      <Text variant="title" colour={winningSide === 'teamB' ? 'textMuted' : 'text'}>
+        {score.scoreA}
+      </Text>
+      {' – '}
+      <Text variant="title" colour={winningSide === 'teamA' ? 'textMuted' : 'text'}>
+        {score.scoreB}
+      </Text>
+    </Text>
+  );
+}
+
+interface MatchCardProps {
+  match: Match;
+  /** Shown when the list mixes squads. */
+  squadName?: string;
+  /** True below a heading that names the year, which the card then omits. */
+  hasMonthHeading?: boolean;
+}
+
+export const MatchCard = memo(function MatchCard({
+  match,
+  squadName,
+  hasMonthHeading,
+}: MatchCardProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const now = useNow();
+  const teams = useTeams(match);
+  const names = useSideNames(match);
+  const state = getMatchState(match, now);
+  const score = getScore(match);
+  const winningSide = getWinningSide(score);
+  const isMuted = (side: Side) => state === 'cancelled' || (!!winningSide && winningSide !== side);
+  const location = [squadName, match.pitch].filter(Boolean).join(' · ');
+  const description = [
+    formatKickoff(match.kickoff, now),
+    `${teams.teamA.name} v ${teams.teamB.name}`,
+    score ? formatResult(score, teams) : MATCH_STATE_LABELS[state],
+    location,
+  ];
+
+  return (
+    <View style={styles.card}>
+      {/* A sibling of the content, because assistive technology cannot reach a nested button. */}
+      <Pressable
+        role="button"
+        aria-label={description.filter(Boolean).join('. ')}
+        onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          styles.surface,
+          pressed && styles.pressed,
+        ]}
+      />
+      <Row aria-hidden style={styles.passive}>
+        <Text variant="caption" colour="textMuted" numberOfLines={1} style={layoutStyles.fill}>
+          <Text variant="captionStrong">
+            {formatDate(match.kickoff, hasMonthHeading ? match.kickoff : now)}
+          </Text>
+          {!!location && ` · ${location}`}
+        </Text>
+        {state === 'upcoming' && (
+          <Badge label={MATCH_STATE_LABELS.upcoming} tone="primary" isCompact />
+        )}
+        <Text variant="caption" colour="textMuted">
+          {formatSideCounts(match)}
+        </Text>
+      </Row>
+      <Row style={styles.scoreRow}>
+        <TeamLabel team={teams.teamA} side="teamA" isMuted={isMuted('teamA')} />
+        {state === 'needsScore' ? (
+          <Button
+            label="Add score"
+            aria-label={`Add score for ${formatDate(match.kickoff, now)}`}
+            size="small"
+            onPress={() =>
+              navigation.navigate('MatchDetail', { matchId: match.id, action: 'score' })
+            }
+          />
+        ) : (
+          <View aria-hidden style={styles.passive}>
+            <Outcome match={match} />
+          </View>
+        )}
+        <TeamLabel team={teams.teamB} side="teamB" isMuted={isMuted('teamB')} />
+      </Row>
+      <Column gap="sm" style={[styles.passive, styles.details]}>
+        {hasTeams(match) && (
+          <Row aria-hidden gap="xl" style={styles.names}>
+            <Text variant="caption" colour="textMuted" align="left" style={layoutStyles.fill}>
+              {names.teamA}
+            </Text>
+            <Text variant="caption" colour="textMuted" align="right" style={layoutStyles.fill}>
+              {names.teamB}
+            </Text>
+          </Row>
+        )}
+        {state === 'draft' && (
+          <Badge label={MATCH_STATE_LABELS.draft} tone="primary" icon="people" />
+        )}
+        <OutstandingFeeBadge match={match} />
+      </Column>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colours, shadows }) => ({
+  card: { padding: 14, gap: spacing.xs },
+  surface: { borderRadius: radii.card, backgroundColor: colours.surface, boxShadow: shadows.card },
+  pressed: { backgroundColor: colours.primaryTint },
+  passive: { pointerEvents: 'none' },
+  scoreRow: { minHeight: MIN_TOUCH_SIZE, pointerEvents: 'box-none' },
+  team: { gap: 6 },
+  reversed: { flexDirection: 'row-reverse' },
+  details: { alignItems: 'flex-start' },
+  names: { alignSelf: 'stretch', alignItems: 'flex-start' },
+}));

@@ -18,8 +18,8 @@ export type RootStackParamList = {
   LateChange: { matchId: string };
   /** `action: 'score'` opens score entry on arrival. */
   MatchDetail: { matchId: string; tab?: MatchDetailTab; action?: 'score' };
-  /** With `fixtureId` and `fixtureDate`, prefills from that fixture occurrence. */
-  PastMatch: { fixtureId?: string; fixtureDate?: string } | undefined;
+  /** Prefills from a fixture occurrence, or completes the draft with the id `draftId`. */
+  PastMatch: { fixtureId?: string; fixtureDate?: string; draftId?: string } | undefined;
   EmailTeamSheet: { matchId: string };
   PasteList: undefined;
   PlayerEditor: { playerId?: string } | undefined;

@@ -1,3 +1,138 @@
-export function MatchesScreen() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Column } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { scrollProps } from '@/components/ScrollArea';
+import { SkeletonList } from '@/components/Skeleton';
+import { TabHeader } from '@/components/TabHeader';
+import type { HistoryItem } from '@/domain/history';
+import { FREE_HISTORY_MONTHS } from '@/domain/limits';
+import { formatCount } from '@/domain/text';
+import { useIsAwaitingFirstSync } from '@/hooks/useIsAwaitingFirstSync';
+import { ReminderBanner } from '@/screens/reminders/ReminderBanner';
+import { useApp } from '@/store/appContext';
+import { setActiveSquad, useActiveSquad } from '@/store/squads';
+import { spacing } from '@/theme';
+
+import { FilterBar } from './FilterBar';
+import { NoMatches, NoResults } from './HistoryEmptyStates';
+import { HistoryRow } from './HistoryRow';
+import { HistorySummaryCard } from './HistorySummaryCard';
+import { useHistory } from './useHistory';
+
+function MatchesHeader({ subtitle }: { subtitle: string }) {
+  const navigation = useNavigation();
+  return (
+    <TabHeader
+      title="Matches"
+      subtitle={subtitle}
+      action={
+        <Button
+          label="Past match"
+          icon="add"
+          variant="onFill"
+          size="small"
+          onPress={() => navigation.navigate('PastMatch')}
+        />
+      }
+    />
+  );
 }
+
+function HiddenMatchesNotice({ hiddenCount }: { hiddenCount: number }) {
+  const navigation = useNavigation();
+  return (
+    <Notice
+      icon="lock-closed"
+      title={`${formatCount(hiddenCount, 'older match', 'older matches')} hidden`}
+      message={`The free plan shows ${FREE_HISTORY_MONTHS} months. Older matches are kept and still count in records.`}
+      action={{ label: 'See your full history', onPress: () => navigation.navigate('Upgrade') }}
+    />
+  );
+}
+
+export function MatchesScreen() {
+  const { database } = useApp();
+  const activeSquad = useActiveSquad();
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
+  const [isAllSquads, setIsAllSquads] = useState(false);
+  const [isNeedsScoreOnly, setIsNeedsScoreOnly] = useState(false);
+  const [query, setQuery] = useState('');
+  const squadId = isAllSquads ? undefined : activeSquad.id;
+  const filters = { squadId, isNeedsScoreOnly, query };
+  const history = useHistory(filters);
+  const { matches, summary, hiddenCount } = history;
+
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [squadId, isNeedsScoreOnly, query]);
+  const renderItem = useCallback(
+    ({ item }: { item: HistoryItem }) => <HistoryRow item={item} showsSquad={isAllSquads} />,
+    [isAllSquads],
+  );
+
+  async function selectSquad(nextSquadId: string | undefined) {
+    setIsAllSquads(nextSquadId === undefined);
+    if (nextSquadId !== undefined) await setActiveSquad(database, nextSquadId);
+  }
+
+  if (history.totalCount === 0) {
+    return (
+      <Screen header={<MatchesHeader subtitle="Line-ups and scores" />}>
+        <ReminderBanner />
+        {isAwaitingFirstSync ? <SkeletonList /> : <NoMatches />}
+      </Screen>
+    );
+  }
+
+  const subtitle = `${summary.playedCount} played · ${formatCount(summary.goalCount, 'goal')}`;
+  return (
+    <Screen isScrollable={false} header={<MatchesHeader subtitle={subtitle} />}>
+      <FilterBar
+        filters={filters}
+        needsScoreCount={history.needsScoreCount}
+        onSelectSquad={selectSquad}
+        onToggleNeedsScore={() => setIsNeedsScoreOnly(!isNeedsScoreOnly)}
+        onSearch={setQuery}
+      />
+      <FlashList
+        {...scrollProps}
+        ref={listRef}
+        testID="match-list"
+        data={history.items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={renderItem}
+        // A newly saved match would otherwise be inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Column gap="sm" style={styles.listHeader}>
+            <ReminderBanner />
+            {hiddenCount > 0 && <HiddenMatchesNotice hiddenCount={hiddenCount} />}
+            {matches.length > 0 && <HistorySummaryCard matches={matches} summary={summary} />}
+          </Column>
+        }
+        ListEmptyComponent={
+          <NoResults
+            filters={filters}
+            otherSquadCount={history.otherSquadCount}
+            onClearNeedsScore={() => setIsNeedsScoreOnly(false)}
+            onShowAllSquads={() => setIsAllSquads(true)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  listHeader: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});
