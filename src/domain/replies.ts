@@ -4,7 +4,7 @@ import type { Player, Rsvp } from './records';
 
 export type ResolvedReply = Rsvp &
   NameMatch<Player> & {
-    /** True when another reply resolves to the same player: one person twice, or two people. */
+    /** True when the name matches a player who has another reply: one person twice, or two people. */
     isRepeated: boolean;
   };
 
@@ -14,6 +14,14 @@ export function countReplies(replies: readonly Rsvp[]): Record<RsvpAnswer, numbe
   const counts = { in: 0, maybe: 0, out: 0 };
   for (const { answer } of replies) counts[answer] += 1;
   return counts;
+}
+
+/** Returns "8 in · 1 out"; the count of In always shows once anyone has replied. */
+export function formatReplyCounts({ in: inCount, maybe, out }: Record<RsvpAnswer, number>): string {
+  if (inCount + maybe + out === 0) return 'No replies yet';
+  return [`${inCount} in`, maybe > 0 && `${maybe} maybe`, out > 0 && `${out} out`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The id of a player who is added from a reply starts with this, so every device derives it. */
@@ -37,24 +45,21 @@ export function resolveReplies(
     players.filter(({ squadIds }) => squadIds.some((id) => id === squadId)),
   );
 
-  function matchReply(reply: Rsvp): NameMatch<Player> {
-    const idPrefix = getPlayerIdPrefix(reply);
-    const player =
-      players.find(({ id }) => id === assignedPlayerIds[reply.id]) ??
-      players.find(({ id }) => id.startsWith(idPrefix));
-    if (player) return { kind: 'matched', player };
-    const squadMatch = matchInSquad(reply.displayName);
-    return squadMatch.kind === 'new' ? matchInPool(reply.displayName) : squadMatch;
-  }
+  const findLinkedPlayer = (reply: Rsvp) =>
+    players.find(({ id }) => id === assignedPlayerIds[reply.id]) ??
+    players.find(({ id }) => id.startsWith(getPlayerIdPrefix(reply)));
 
-  const matches = replies.map((reply) => ({ ...reply, ...matchReply(reply) }));
-  const matchedPlayers = matches.map((match) => match.kind === 'matched' && match.player);
-  return matches.map((match) => ({
-    ...match,
-    isRepeated:
-      match.kind === 'matched' &&
-      matchedPlayers.indexOf(match.player) !== matchedPlayers.lastIndexOf(match.player),
-  }));
+  const claimedPlayers = new Set(replies.map(findLinkedPlayer));
+  return replies.map((reply) => {
+    const player = findLinkedPlayer(reply);
+    if (player) return { ...reply, kind: 'matched', player, isRepeated: false };
+    const squadMatch = matchInSquad(reply.displayName);
+    const match = squadMatch.kind === 'new' ? matchInPool(reply.displayName) : squadMatch;
+    if (match.kind !== 'matched') return { ...reply, ...match, isRepeated: false };
+    const isRepeated = claimedPlayers.has(match.player);
+    claimedPlayers.add(match.player);
+    return { ...reply, ...match, isRepeated };
+  });
 }
 
 /** Returns the ids of the players who gave `answer`. Of several replies, the latest counts. */
@@ -66,7 +71,9 @@ export function listPlayerIds(replies: readonly ResolvedReply[], answer: RsvpAns
   return [...answers.keys()].filter((playerId) => answers.get(playerId) === answer);
 }
 
-/** True when `reply` does not identify one player of its own. */
-export function isUnresolved(reply: ResolvedReply): boolean {
-  return reply.kind !== 'matched' || reply.isRepeated;
+/** Returns the replies about which the organiser must decide before the Ins are all ticked. */
+export function listUnresolvedReplies(replies: readonly ResolvedReply[]): ResolvedReply[] {
+  return replies.filter(
+    ({ answer, kind, isRepeated }) => isRepeated || (answer === 'in' && kind !== 'matched'),
+  );
 }

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import { isTombstone } from '@/domain/collections';
 import { DEFAULT_RATING } from '@/domain/limits';
 import type { Rsvp } from '@/domain/records';
 import {
@@ -12,6 +11,7 @@ import {
 
 import type { AppContextValue } from './appContext';
 import type { DatabaseState } from './databaseState';
+import { deriveRecordId } from './derivedIds';
 import { requireConnection } from './links';
 import type { LocalDatabase } from './localDatabase';
 import { memoizeByIdentity } from './memoize';
@@ -93,16 +93,13 @@ export function assignReply(database: LocalDatabase, replyId: string, playerId: 
  */
 export async function addReplyToPool(app: AppContextValue, reply: Rsvp, squadId: string) {
   const { database } = app;
-  let index = 0;
-  const getId = () => `${getPlayerIdPrefix(reply)}${index}`;
-  // The id of a deleted player can never be used again.
-  while (isTombstone(database.getEntry('players', getId())?.record)) index += 1;
+  const id = deriveRecordId(database, 'players', getPlayerIdPrefix(reply));
   const name = reply.displayName;
   await addPlayers(app, [
-    { id: getId(), name, rating: DEFAULT_RATING, position: 'outfield', squadIds: [squadId] },
+    { id, name, rating: DEFAULT_RATING, position: 'outfield', squadIds: [squadId] },
   ]);
-  await assignReply(database, reply.id, getId());
-  return getId();
+  await assignReply(database, reply.id, id);
+  return id;
 }
 
 export async function removeReply(app: AppContextValue, rsvpId: string): Promise<void> {
