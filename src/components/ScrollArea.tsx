@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -12,7 +13,10 @@ export const scrollProps = {
 } as const;
 
 /** A vertical scroll view with the standard screen padding and gap. */
-export function ScrollArea({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function ScrollArea({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       {...scrollProps}

@@ -53,7 +53,7 @@ export function movePlayer(lineup: Lineup, source: OccupiedSlot, target: Slot): 
   };
 }
 
-export function countGoalkeepers(players: readonly LineupPlayer[]): number {
+function countGoalkeepers(players: readonly LineupPlayer[]): number {
   return players.filter(isGoalkeeper).length;
 }
 
@@ -77,13 +77,22 @@ export function compareLineups(first: Lineup, second: Lineup): number {
   );
 }
 
-/** Returns the move from one of `sources` to one of `targets` that gives the best line-up. */
+/** Returns every move from one of `sources` to one of `targets`. */
+export function listMoves(
+  lineup: Lineup,
+  sources: readonly OccupiedSlot[],
+  targets: readonly Slot[],
+): Move[] {
+  return sources.flatMap((source) => targets.map((target) => movePlayer(lineup, source, target)));
+}
+
+/** Returns the move of `listMoves` that gives the best line-up. */
 export function findBestMove(
   lineup: Lineup,
   sources: readonly OccupiedSlot[],
   targets: readonly Slot[],
 ): Move | undefined {
-  return sources
-    .flatMap((source) => targets.map((target) => movePlayer(lineup, source, target)))
-    .sort((first, second) => compareLineups(first.lineup, second.lineup))[0];
+  return listMoves(lineup, sources, targets).sort((first, second) =>
+    compareLineups(first.lineup, second.lineup),
+  )[0];
 }

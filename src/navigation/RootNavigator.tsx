@@ -30,7 +30,12 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="TeamBoard" component={TeamBoardScreen} />
+      {/* iOS 26 would take a sideways drag of a player for its full-screen back swipe. */}
+      <Stack.Screen
+        name="TeamBoard"
+        component={TeamBoardScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="LateChange" component={LateChangeScreen} />
       <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
       <Stack.Screen name="PastMatch" component={PastMatchScreen} />

@@ -64,48 +64,55 @@ function findPreviousMatch(
   );
 }
 
-/** Takes each field from `details`, else from the draft, else from the squad's previous match. */
+/** Takes each field from `details`, else from the squad's previous match. */
 function createMatchFields(
   { services, database }: AppContextValue,
-  { squadId, details }: BoardRequest,
+  squadId: string,
+  details: MatchDetails,
 ) {
   const state = database.getState();
-  const id = details?.id ?? services.createId();
-  const draft = state.matches.get(id);
+  const id = details.id ?? services.createId();
   const kickoff =
-    details?.kickoff ??
-    draft?.kickoff ??
-    getDefaultKickoff(selectSquadMatches(state, squadId), services.getNow());
-  const template = draft ?? findPreviousMatch(state, { id, squadId, kickoff });
-  const styleIds = template ?? DEFAULT_STYLE_IDS;
+    details.kickoff ?? getDefaultKickoff(selectSquadMatches(state, squadId), services.getNow());
+  const defaults = findPreviousMatch(state, { id, squadId, kickoff }) ?? {
+    pitch: '',
+    ...DEFAULT_STYLE_IDS,
+  };
   return {
     id,
     squadId,
     kickoff,
-    timeZone: draft?.timeZone ?? getDeviceTimeZone(),
-    pitch: details?.pitch ?? template?.pitch ?? '',
-    teamAStyleId: details?.teamAStyleId ?? styleIds.teamAStyleId,
-    teamBStyleId: details?.teamBStyleId ?? styleIds.teamBStyleId,
-    fixtureId: details?.fixtureId ?? draft?.fixtureId ?? null,
-    fixtureDate: details?.fixtureDate ?? draft?.fixtureDate ?? null,
+    timeZone: state.matches.get(id)?.timeZone ?? getDeviceTimeZone(),
+    pitch: details.pitch ?? defaults.pitch,
+    teamAStyleId: details.teamAStyleId ?? defaults.teamAStyleId,
+    teamBStyleId: details.teamBStyleId ?? defaults.teamBStyleId,
+    fixtureId: details.fixtureId ?? null,
+    fixtureDate: details.fixtureDate ?? null,
   };
+}
+
+/** A stored draft replaces the requested copy, which may predate an edit of the draft. */
+function resolveDetails(state: DatabaseState, { details }: BoardRequest): MatchDetails {
+  const storedMatch = details?.id ? state.matches.get(details.id) : undefined;
+  return storedMatch ?? details ?? {};
 }
 
 /** Balances the requested players and stores the result as the board. */
 export async function startBoard(app: AppContextValue, request: BoardRequest): Promise<void> {
   const { services, database } = app;
-  const { squadId, playerIds, size, details } = request;
+  const { squadId, playerIds, size } = request;
   await saveDefaultSquad(database);
   const state = database.getState();
   const board = selectBoard(state);
+  const details = resolveDetails(state, request);
 
   // Balancing again for the same match keeps the date, pitch and teams that were entered for it.
-  const requestKey = JSON.stringify([squadId, details ?? {}]);
+  const requestKey = JSON.stringify([squadId, details]);
   const isSameMatch =
     board?.requestKey === requestKey &&
     toCalendarDate(board.match.kickoff) >= toCalendarDate(services.getNow()) &&
     (state.matches.get(board.match.id)?.status ?? 'draft') === 'draft';
-  const fields = isSameMatch ? board.match : createMatchFields(app, request);
+  const fields = isSameMatch ? board.match : createMatchFields(app, squadId, details);
 
   const statsByPlayerId = selectPlayerStats(state, squadId);
   const lineup = balanceTeams({

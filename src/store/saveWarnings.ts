@@ -4,6 +4,7 @@ import { findNewSaveWarnings, type SaveWarning } from '@/domain/saveWarnings';
 import { resolveTeams } from '@/domain/teamStyles';
 
 import type { DatabaseState } from './databaseState';
+import { selectDeclinedPlayerIds } from './replies';
 import { selectSquadMatches } from './selectors';
 
 export function withCurrentNames(
@@ -26,6 +27,7 @@ export function findWarningsForSave(
       otherMatches: selectSquadMatches(state, match.squadId),
       now,
       teams: resolveTeams(match, state.teamStyles),
+      declinedPlayerIds: selectDeclinedPlayerIds(state, match.id),
     },
     storedMatch && withCurrentNames(state, storedMatch),
   );

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { formatGapLabel } from '@/domain/balance';
 import { formatKickoff } from '@/domain/dates';
+import { formatSideCounts } from '@/domain/matchState';
 import type { MatchInput } from '@/domain/records';
 import { getWarningKey, type WarningFix } from '@/domain/saveWarnings';
 import { useNow } from '@/hooks/useNow';
@@ -53,7 +54,7 @@ function MatchSummary({ match }: { match: MatchInput }) {
     <Column style={layoutStyles.centred}>
       <ShirtsArt icon="checkmark" size={72} teams={teams} />
       <Text variant="heading" align="center">
-        {lineup.teamA.length} v {lineup.teamB.length} · {formatGapLabel(lineup, teams)}
+        {formatSideCounts(match)} · {formatGapLabel(lineup, teams)}
       </Text>
       <Text colour="textMuted">{formatKickoff(kickoff, now)}</Text>
     </Column>

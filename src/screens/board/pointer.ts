@@ -1,0 +1,8 @@
+import type { SharedValue } from 'react-native-reanimated';
+
+export function isMousePrimary(): boolean {
+  return false;
+}
+
+/** On a phone, an active gesture already stops the scroll view. */
+export function useTouchScrollLock(_isLocked: SharedValue<boolean>): void {}
