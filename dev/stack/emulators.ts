@@ -62,10 +62,12 @@ function getArguments({ dataDirectory }: StackSettings): string[] {
   return args;
 }
 
-/** Resolves once the emulators accept requests; `signal` cancels the start. */
+/**
+ * Resolves once the emulators accept requests. The start cannot be cancelled: stopping the CLI
+ * before its import has finished would export partial data over the saved data.
+ */
 export async function startEmulators(
   settings: StackSettings,
-  signal: AbortSignal,
   onAuthLink?: (logLine: string) => void,
 ): Promise<Emulators> {
   const configPath = path.join(settings.buildDirectory, 'firebase.json');
@@ -102,13 +104,13 @@ export async function startEmulators(
   }
 
   const isReady = await new Promise<boolean>((resolve) => {
+    let hasFunctions = true;
     createInterface(child.stdout).on('line', (line) => {
       // The Auth emulator logs these links instead of emailing them.
       if (/To (verify the email|reset the password)/.test(line)) onAuthLink?.(line);
-      if (line.includes('All emulators ready')) resolve(true);
-      if (line.includes('Failed to load function definition')) resolve(false);
+      if (line.includes('Failed to load function definition')) hasFunctions = false;
+      if (line.includes('All emulators ready')) resolve(hasFunctions);
     });
-    signal.addEventListener('abort', () => resolve(false));
     void exited.then(() => resolve(false));
   });
   if (isReady) return { exited, stop };

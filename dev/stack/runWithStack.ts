@@ -25,7 +25,10 @@ export async function runWithStack(
 
   const controller = new AbortController();
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signalName, () => controller.abort(new CommandError('Interrupted.')));
+    process.on(signalName, () => {
+      if (!controller.signal.aborted) console.log('\nStopping…');
+      controller.abort(new CommandError('Interrupted.'));
+    });
   }
 
   const cleanUpSteps: (() => Promise<void>)[] = [];
@@ -37,12 +40,13 @@ export async function runWithStack(
     cleanUpSteps.push(await startInbox(settings, options.onMessage));
 
     controller.signal.throwIfAborted();
-    const emulators = await startEmulators(settings, controller.signal, options.onAuthLink);
+    const emulators = await startEmulators(settings, options.onAuthLink);
     cleanUpSteps.push(emulators.stop);
     void emulators.exited.then(() =>
       controller.abort(new CommandError(`The emulators stopped. See ${getLogPath(settings)}.`)),
     );
 
+    controller.signal.throwIfAborted();
     await task(controller.signal);
   } catch (error) {
     throw controller.signal.aborted ? controller.signal.reason : error;
