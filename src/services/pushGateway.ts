@@ -6,8 +6,8 @@ import { REMINDER_KINDS } from '@/domain/reminders';
 export const pushJobSchema = z.object({
   id: z.string(),
   matchId: z.string(),
-  fixtureId: z.string().nullable(),
-  fixtureDate: z.string().nullable(),
+  fixtureId: z.string().nullable().default(null),
+  fixtureDate: z.string().nullable().default(null),
   kind: z.enum(REMINDER_KINDS),
   fireAt: z.number(),
   title: z.string(),

@@ -1,0 +1,101 @@
+import { DAY_MS } from '@/domain/dates';
+import {
+  beginFixtureDeletion,
+  createFixture,
+  editFixture,
+  pickTeamFor,
+  setOccurrenceSkipped,
+} from '@/store/fixtureActions';
+import { findNextOccurrence, findUnpickedOccurrenceToday, toMatchDetails } from '@/store/fixtures';
+import { selectPickState } from '@/store/pick';
+import { getActiveSquad } from '@/store/squads';
+
+import { buildSquad, NOW, SQUAD_ID } from '../support/factories';
+import { openTestApp } from '../support/openTestApp';
+import { buildFixtureMatch, FIXTURE, parseLocalTime } from '../support/schedules';
+
+async function openDatabase(records = {}) {
+  const app = await openTestApp({
+    records: { squads: [buildSquad()], fixtures: [FIXTURE], ...records },
+  });
+  const findNext = (now = NOW) => findNextOccurrence(app.database.getState(), SQUAD_ID, now);
+  const getPickState = () => selectPickState(app.database.getState(), SQUAD_ID);
+  return { database: app.database, findNext, getPickState };
+}
+
+test('pickTeamFor prefills the size and the details from the fixture', async () => {
+  const fixtures = [{ ...FIXTURE, size: 7, teamAStyleId: 'bibs' }];
+  const { database, findNext, getPickState } = await openDatabase({ fixtures });
+  await pickTeamFor(database, findNext());
+  expect(getPickState()).toMatchObject({
+    size: 7,
+    details: {
+      kickoff: parseLocalTime('2027-01-14 19:00'),
+      pitch: FIXTURE.pitch,
+      teamAStyleId: 'bibs',
+      fixtureId: FIXTURE.id,
+      fixtureDate: '2027-01-14',
+    },
+  });
+});
+
+test('the details of a week with a draft hold the id and the pitch of that draft', async () => {
+  const draft = buildFixtureMatch({ status: 'draft', pitch: 'Sports hall' });
+  const { findNext } = await openDatabase({ matches: [draft] });
+  expect(toMatchDetails(findNext())).toMatchObject({ id: draft.id, pitch: 'Sports hall' });
+});
+
+test('the details of the next week hold no match id, so no link, reply or fee carries over', async () => {
+  const { findNext } = await openDatabase({ matches: [buildFixtureMatch({ status: 'draft' })] });
+  const details = toMatchDetails(findNext(NOW + DAY_MS));
+  expect(details.fixtureDate).toBe('2027-01-21');
+  expect(details).not.toHaveProperty('id');
+});
+
+test('findNextOccurrence ignores the fixtures of other squads', async () => {
+  const { findNext } = await openDatabase({ fixtures: [{ ...FIXTURE, squadId: 'squad-2' }] });
+  expect(findNext()).toBeNull();
+});
+
+test.each([
+  ['on the morning of the game', '2027-01-14 08:00', [], '2027-01-14'],
+  ['on the day before', '2027-01-13 23:00', [], undefined],
+  ['once the week has teams', '2027-01-14 08:00', [buildFixtureMatch()], undefined],
+])('findUnpickedOccurrenceToday %s', async (_, now, matches, expectedDate) => {
+  const { database } = await openDatabase({ matches });
+  const occurrence = findUnpickedOccurrenceToday(
+    database.getState(),
+    SQUAD_ID,
+    parseLocalTime(now),
+  );
+  expect(occurrence?.date).toBe(expectedDate);
+});
+
+test.each([
+  ['an edit', (database) => editFixture(database, FIXTURE, { ...FIXTURE, kickoffTime: '20:00' })],
+  ['a skip', (database, occurrence) => setOccurrenceSkipped(database, occurrence, true)],
+  ['a deletion', (database) => beginFixtureDeletion(database, FIXTURE)],
+])('%s of the fixture clears the prefilled details', async (_, changeFixture) => {
+  const { database, findNext, getPickState } = await openDatabase();
+  await pickTeamFor(database, findNext());
+  await changeFixture(database, findNext());
+  expect(getPickState().details).toBeNull();
+});
+
+test('createFixture stores the default squad and the time zone of the device', async () => {
+  const { database } = await openTestApp();
+  await createFixture(database, { ...FIXTURE, squadId: getActiveSquad(database).id });
+  const [fixture] = database.getState().fixtures.values();
+  expect(fixture.timeZone).toBe('Europe/London');
+  expect(database.getState().squads.has(fixture.squadId)).toBe(true);
+});
+
+test.each([
+  [{ pitch: 'Sports hall' }, 'Asia/Tokyo'],
+  [{ kickoffTime: '20:00' }, 'Europe/London'],
+])('editFixture with %j stores the time zone %s', async (changes, expected) => {
+  const fixture = { ...FIXTURE, timeZone: 'Asia/Tokyo' };
+  const { database } = await openDatabase({ fixtures: [fixture] });
+  await editFixture(database, fixture, { ...fixture, ...changes });
+  expect(database.getState().fixtures.get(fixture.id).timeZone).toBe(expected);
+});
