@@ -64,6 +64,8 @@ ul {
   }
 
   .content-lead {
+    position: sticky;
+    top: var(--space-xxl);
     grid-row: span 2;
   }
 }

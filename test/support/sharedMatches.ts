@@ -3,10 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { DEVICE_ID_HEADER, PUBLIC_API_PATHS, type VisitorReply } from '@/domain/publicApi';
 import type { Match } from '@/domain/records';
 
+import { writeRecords } from '../../dev/stack/admin';
 import { createLink } from '../../functions/src/links/createLink';
 import { submitRsvp } from '../../functions/src/links/submitRsvp';
-import { createTestAccount, createTestContext, HOSTING_URL, toCaller } from './emulators';
-import { buildLineup, buildMatch, buildPlayer, PLAYER_NAMES } from './factories';
+import {
+  createTestAccount,
+  createTestContext,
+  getAdminFirestore,
+  HOSTING_URL,
+  toCaller,
+} from './emulators';
+import { buildLineup, buildMatch, buildPlayer, buildRsvp, PLAYER_NAMES } from './factories';
 
 export interface StoredMatchOptions extends Partial<Match> {
   /** Dealt to the sides in turn; the first two keep goal and those beyond 2 x size sit out. */
@@ -53,6 +60,14 @@ export async function addReplies(slug: string, count: number, fields: Partial<Vi
   const requests = Array.from({ length: count }, () => buildRsvpRequest(slug, fields));
   for (const request of requests) await submitRsvp(createTestContext(), request);
   return requests;
+}
+
+/** Writes `count` In replies in one batch, which is faster than `addReplies` and claims no slots. */
+export function seedReplies(match: Match, count: number) {
+  const rsvps = Array.from({ length: count }, () =>
+    buildRsvp({ id: randomUUID(), matchId: match.id }),
+  );
+  return writeRecords(getAdminFirestore(), match.ownerId, { rsvps });
 }
 
 export function fetchPublicMatch(slug: string, deviceId?: string) {

@@ -15,21 +15,27 @@ function openFont(packageFile: string): FontFile {
 /** Inter covers Latin, Greek and Cyrillic. Each character uses the first font that has it. */
 const BOLD_FONTS = [
   openFont('inter/700Bold/Inter_700Bold'),
-  openFont('noto-sans-arabic/700Bold/NotoSansArabic_700Bold'),
+  openFont('ibm-plex-sans-arabic/700Bold/IBMPlexSansArabic_700Bold'),
   openFont('noto-sans-hebrew/700Bold/NotoSansHebrew_700Bold'),
 ];
 const FONT_STACKS = {
   regular: [
     openFont('inter/400Regular/Inter_400Regular'),
-    openFont('noto-sans-arabic/400Regular/NotoSansArabic_400Regular'),
+    openFont('ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular'),
     openFont('noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular'),
   ],
   bold: BOLD_FONTS,
   condensed: [openFont('barlow-semi-condensed/700Bold/BarlowSemiCondensed_700Bold'), ...BOLD_FONTS],
 };
 
-/** Joiners and marks shape their neighbours, so they stay in the font of the surrounding word. */
-const DEPENDENT_CHARACTER = /[\p{M}\u200C\u200D]/u;
+/** These stay in the preceding font, so that a name is shaped, and copied, as one run. */
+const DEPENDENT_CHARACTER = /[ \p{M}\u200C\u200D]/u;
+/** Without `features`, pdfkit lays out word by word, which reverses right-to-left word order. */
+const TEXT_OPTIONS: PDFKit.Mixins.TextOptions = {
+  features: [],
+  lineBreak: false,
+  baseline: 'alphabetic',
+};
 
 export interface TextStyle {
   font: keyof typeof FONT_STACKS;
@@ -77,7 +83,7 @@ export function drawText(
 ): void {
   const runs = splitIntoRuns(text, FONT_STACKS[font]).map((run) => ({
     ...run,
-    width: document.font(run.path, size).widthOfString(run.text),
+    width: document.font(run.path, size).widthOfString(run.text, TEXT_OPTIONS),
   }));
   const width = runs.reduce((total, run) => total + run.width, 0);
   const scale = Math.min(1, maxWidth / width);
@@ -85,9 +91,7 @@ export function drawText(
   let runX = align === 'center' ? x - (width * scale) / 2 : x;
   document.fillColor(colour);
   for (const run of runs) {
-    document
-      .font(run.path, size * scale)
-      .text(run.text, runX, y, { lineBreak: false, baseline: 'alphabetic' });
+    document.font(run.path, size * scale).text(run.text, runX, y, TEXT_OPTIONS);
     runX += run.width * scale;
   }
 }
