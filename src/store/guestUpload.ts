@@ -17,6 +17,10 @@ function replaceIds<Value>(value: Value, replacements: IdReplacements): Value {
   return JSON.parse(text) as Value;
 }
 
+function isPlainObject(value: unknown): value is object {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
 function listLiveEntries(database: LocalDatabase): SyncedEntry[] {
   return database
     .listEntries()
@@ -60,8 +64,13 @@ async function copyPreferences(
 ): Promise<void> {
   const preferences = replaceIds(guest.getState().preferences, replacements);
   for (const [name, value] of Object.entries(preferences)) {
-    const accountValue = database.getState().preferences[name] ?? null;
-    if (accountValue === null) await database.writePreference(name, value);
+    const accountValue = database.getState().preferences[name];
+    // A preference that is an object may be keyed by squad, so it merges key by key.
+    const merged =
+      isPlainObject(value) && isPlainObject(accountValue)
+        ? { ...value, ...accountValue }
+        : (accountValue ?? value);
+    await database.writePreference(name, merged);
   }
 }
 

@@ -1,9 +1,8 @@
-import { isTombstone } from '@/domain/collections';
 import { ServerError } from '@/domain/serverApi';
 
 import type { DatabaseState } from './databaseState';
 import type { LocalDatabase } from './localDatabase';
-import type { StoredEntry } from './storageFormat';
+import { isLivePlayer, type SyncedEntry } from './syncMerge';
 import { startPull, type PullStatus } from './syncPull';
 import { PushQueue } from './syncPush';
 import type { PushServices } from './syncPushEntry';
@@ -42,13 +41,9 @@ function hasMorePlayerCapacity(state: DatabaseState, previous: DatabaseState): b
   return state.users !== previous.users || state.players.size < previous.players.size;
 }
 
-function isLivePlayer({ collection, record }: StoredEntry): boolean {
-  return collection === 'players' && !isTombstone(record);
-}
-
 function clearRejections(
   database: LocalDatabase,
-  isIncluded: (entry: StoredEntry) => boolean = () => true,
+  isIncluded: (entry: SyncedEntry) => boolean = () => true,
 ): Promise<void> {
   return database.commitChanges(() =>
     selectSyncQueue(database.getState())

@@ -27,6 +27,10 @@ export function isSyncedEntry(entry: StoredEntry | undefined): entry is SyncedEn
   return entry !== undefined && isOwnerCollection(entry.collection);
 }
 
+export function isLivePlayer({ collection, record }: SyncedEntry): boolean {
+  return collection === 'players' && !record.deleted;
+}
+
 /** Returns the change, if any, that merges the server's version of a record into `database`. */
 export function mergeRemoteRecord(
   database: LocalDatabase,

@@ -1,5 +1,5 @@
 import type { LocalDatabase } from './localDatabase';
-import type { SyncedEntry } from './syncMerge';
+import { isLivePlayer, type SyncedEntry } from './syncMerge';
 import { pushEntry, type PushServices } from './syncPushEntry';
 import { selectSyncQueue } from './syncStatus';
 import { RECONNECT_INTERVAL_MS, type ScheduleTimeout } from './syncTimer';
@@ -16,6 +16,11 @@ export interface PushOptions {
   onStallChange(isStalled: boolean): void;
   onPush(entry: SyncedEntry): void;
   onError(error: unknown): void;
+}
+
+function compareOldestFirst(first: SyncedEntry, second: SyncedEntry): number {
+  const getCreatedAt = ({ record }: SyncedEntry) => (record.deleted ? 0 : record.createdAt);
+  return getCreatedAt(first) - getCreatedAt(second);
 }
 
 /** Sends the pending entries of a database to the server, whenever there are any. */
@@ -73,7 +78,7 @@ export class PushQueue {
     const tombstones = entries.filter((entry) => entry.record.deleted);
     if (tombstones.length > 0) return tombstones;
     const nonPlayers = entries.filter((entry) => entry.collection !== 'players');
-    return nonPlayers.length > 0 ? nonPlayers : entries;
+    return nonPlayers.length > 0 ? nonPlayers : [...entries].sort(compareOldestFirst);
   }
 
   /** A worker ends at its first failure, so an outage costs one request per worker. */
@@ -94,7 +99,9 @@ export class PushQueue {
       }
       return true;
     };
-    const results = await Promise.all(Array.from({ length: MAX_CONCURRENT_PUSHES }, runWorker));
+    // Concurrent createPlayer calls of one account would contend for its player count.
+    const workerCount = entries.some(isLivePlayer) ? 1 : MAX_CONCURRENT_PUSHES;
+    const results = await Promise.all(Array.from({ length: workerCount }, runWorker));
     return !results.includes(false);
   }
 }

@@ -4,7 +4,7 @@ import { ServerError, type ServerErrorReason } from '@/domain/serverApi';
 import type { FirebaseServices } from '@/services/services';
 
 import type { LocalDatabase } from './localDatabase';
-import { mergeRemoteRecord, type SyncedEntry } from './syncMerge';
+import { isLivePlayer, mergeRemoteRecord, type SyncedEntry } from './syncMerge';
 
 export type PushServices = Pick<FirebaseServices, 'remoteDatabase' | 'serverApi'>;
 
@@ -18,10 +18,11 @@ const RETRYABLE_REASONS: readonly ServerErrorReason[] = [
 /** Resolves with the version that the server holds afterwards. */
 async function sendEntry(
   { remoteDatabase, serverApi }: PushServices,
-  { collection, record }: SyncedEntry,
+  entry: SyncedEntry,
 ): Promise<SyncedRecord> {
+  const { collection, record } = entry;
   // Only createPlayer can create a player, because it enforces the free tier's limit.
-  const canCreate = collection !== 'players' || record.deleted;
+  const canCreate = !isLivePlayer(entry);
   const document =
     (await remoteDatabase.writeRecord(collection, record, { canCreate })) ??
     (await serverApi.callFunction('createPlayer', { player: playerSchema.parse(record) })).player;

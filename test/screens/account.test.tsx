@@ -215,6 +215,15 @@ describe('settings', () => {
     expect(screen.getByText('Guest · saved on this device')).toBeOnTheScreen();
   });
 
+  test('sign-out warns about an unsaved board', async () => {
+    const preferences = { board: { match: buildMatch(), requestKey: '' } };
+    await renderApp({ tier: 'free', preferences, route: 'Settings' });
+
+    await press('Sign out');
+
+    expect(screen.getByText(/teams you haven’t saved will be lost/)).toBeOnTheScreen();
+  });
+
   test('the verification notice closes once the address is verified', async () => {
     const { services } = await renderApp({ tier: 'free', emailVerified: false, route: 'Settings' });
     services.server.accounts.get(TEST_ACCOUNT.id).emailVerified = true;

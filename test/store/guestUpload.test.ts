@@ -1,7 +1,9 @@
 import { ServerError } from '@/domain/serverApi';
 import { createUnavailableError } from '@/services/serverApi';
+import { selectBoard } from '@/store/board';
 import { openGuestDatabase, planGuestUpload } from '@/store/guestData';
 import { uploadGuestData } from '@/store/guestUpload';
+import { selectPickState, updatePickState } from '@/store/pick';
 import { updateRecord } from '@/store/recordActions';
 import { getActiveSquad } from '@/store/squads';
 
@@ -125,6 +127,26 @@ test('a guest squad merges into the account’s squad of the same name', async (
   expect(device.records.squads.size).toBe(2);
   expect(device.records.matches.get(match.id).squadId).toBe('namesake');
   expect(getActiveSquad(device.database).id).toBe('namesake');
+});
+
+test('the unsaved board carries over', async () => {
+  const preferences = { board: { match: buildMatch({ id: 'unsaved' }), requestKey: '' } };
+  const device = await startDevice({ preferences });
+
+  await uploadGuestData(device.app, playerIds);
+
+  expect(selectBoard(device.records).match.id).toBe('unsaved');
+});
+
+test('the ticks carry over beside those of the account’s own squads', async () => {
+  const pickStates = { [SQUAD_ID]: { playerIds, size: 4, details: null } };
+  const device = await startDevice({ preferences: { pickStates } });
+  await updatePickState(device.database, 'other-squad', { size: 7 });
+
+  await uploadGuestData(device.app, playerIds);
+
+  expect(selectPickState(device.records, SQUAD_ID).playerIds).toEqual(playerIds);
+  expect(selectPickState(device.records, 'other-squad').size).toBe(7);
 });
 
 test('an upload while offline changes neither the guest nor the account', async () => {

@@ -5,6 +5,7 @@ import { deleteRecord, saveRecord, updateRecord } from '@/store/recordActions';
 import { selectSyncQueue } from '@/store/syncStatus';
 
 import { buildMatch, buildPlayer, buildPlayers, buildUser } from '../support/factories';
+import { toStoragePairs } from '../support/storagePairs';
 import { ACCOUNT, startSignedInDevice } from '../support/sync/testDevice';
 import { flushMicrotasks } from '../support/sync/virtualClock';
 
@@ -88,6 +89,19 @@ test('an outage of createPlayer does not delay a match', async () => {
   await device.setOnline(true);
 
   expect(device.server.getDocument('matches', 'match')).toBeDefined();
+});
+
+test('the oldest queued player takes the last free slot', async () => {
+  const players = buildPlayers(Array(24).fill(5)).map((player) => ({ ...player, ownerId }));
+  const device = await startSignedInDevice({ records: { players } });
+  const [older, newer] = buildPlayers([5, 5]);
+  await device.storage.multiSet(
+    toStoragePairs({ records: { players: [newer, older] }, ownerId, isPending: true }),
+  );
+
+  await device.start();
+
+  expect(selectSyncQueue(device.records).rejected).toMatchObject([{ record: { id: newer.id } }]);
 });
 
 describe('with an unreachable server', () => {

@@ -17,10 +17,10 @@ import { SyncEntryRow } from './SyncEntryRow';
 import { useSyncStatus } from './useSyncStatus';
 
 const EXPLANATIONS: Record<SyncStatus, string> = {
-  synced: 'Sign in on another phone or the website to see it there.',
+  synced: 'It’s there on any phone, and on the website.',
   waiting: 'You can carry on as usual.',
   needsConnection: 'Carry on as usual: Evensides syncs by itself when it can.',
-  rejected: 'Nothing is removed from this device unless you discard it.',
+  rejected: 'Nothing is lost unless you discard it.',
 };
 
 export function SyncStatusScreen() {

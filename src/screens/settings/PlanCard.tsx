@@ -24,9 +24,7 @@ export function PlanCard() {
             {isPaid ? 'Paid plan' : 'Free plan'}
           </Text>
           <Text variant="caption" colour="onFillMuted">
-            {isPaid
-              ? 'No limits, full stats and your own colours'
-              : `${playerCount} of ${FREE_PLAYER_LIMIT} players · ${FREE_HISTORY_MONTHS} months of history`}
+            {isPaid ? 'No limits and full stats' : `${FREE_HISTORY_MONTHS} months of history`}
           </Text>
         </Column>
         <Button
@@ -37,12 +35,19 @@ export function PlanCard() {
         />
       </Row>
       {!isPaid && (
-        <ProportionBar
-          segments={[
-            { weight: playerCount, colour: colours.accent },
-            { weight: FREE_PLAYER_LIMIT - playerCount, colour: colours.onFillTint },
-          ]}
-        />
+        <Row gap="md">
+          <Column fill>
+            <ProportionBar
+              segments={[
+                { weight: playerCount, colour: colours.accent },
+                { weight: FREE_PLAYER_LIMIT - playerCount, colour: colours.onFillTint },
+              ]}
+            />
+          </Column>
+          <Text variant="captionStrong" colour="onFill">
+            {playerCount} of {FREE_PLAYER_LIMIT} players
+          </Text>
+        </Row>
       )}
     </GradientPanel>
   );

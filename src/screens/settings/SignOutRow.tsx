@@ -2,6 +2,7 @@ import { confirmAction } from '@/components/confirmAction';
 import { ListRow } from '@/components/ListRow';
 import { formatCount } from '@/domain/text';
 import { useApp } from '@/store/appContext';
+import { selectBoard } from '@/store/board';
 
 function describeSignOut(unsyncedCount: number): string {
   return unsyncedCount > 0
@@ -14,9 +15,12 @@ export function SignOutRow() {
 
   async function signOut() {
     const unsyncedCount = database.getState().pendingEntries.size;
+    const boardWarning = selectBoard(database.getState())
+      ? ' The teams you haven’t saved will be lost.'
+      : '';
     const isConfirmed = await confirmAction({
       title: unsyncedCount > 0 ? 'Sign out before syncing?' : 'Sign out?',
-      message: describeSignOut(unsyncedCount),
+      message: describeSignOut(unsyncedCount) + boardWarning,
       confirmLabel: unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out',
       isDestructive: unsyncedCount > 0,
     });
