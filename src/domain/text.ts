@@ -3,7 +3,8 @@ const INVISIBLE_CHARACTERS =
   /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\uFFFE\uFFFF]/g;
 const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 const UNPAIRED_SURROGATES = /\p{Cs}/gu;
-const EDGE_SPACES_AND_JOINERS = /^[ \u200C\u200D]+|[ \u200C\u200D]+$/g;
+// The lookbehind tries each run once, which keeps a long run in the middle linear.
+const EDGE_SPACES_AND_JOINERS = /^[ \u200C\u200D]+|(?<![ \u200C\u200D])[ \u200C\u200D]+$/g;
 const MARKS_AND_JOINERS = /[\u0300-\u036F\u0591-\u05C7\u064B-\u065F\u200C\u200D]|\uFE0F/g;
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */

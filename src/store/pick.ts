@@ -92,15 +92,19 @@ export function getSelectedPlayers(state: DatabaseState, squadId: string): Playe
   return selectSquadPlayers(state, squadId).filter(({ id }) => selectedIds.has(id));
 }
 
+export function checkSelectionSize(playerIds: readonly string[]): void {
+  if (new Set(playerIds).size > MAX_POOL_SIZE) {
+    throw new UserFacingError(`You can tick up to ${MAX_POOL_SIZE} players at once.`);
+  }
+}
+
 /** Rejects when `changes.playerIds` exceeds `MAX_POOL_SIZE`. */
 export async function updatePickState(
   database: LocalDatabase,
   squadId: string,
   changes: Partial<PickState>,
 ): Promise<void> {
-  if (new Set(changes.playerIds).size > MAX_POOL_SIZE) {
-    throw new UserFacingError(`You can tick up to ${MAX_POOL_SIZE} players at once.`);
-  }
+  checkSelectionSize(changes.playerIds ?? []);
   const state = database.getState();
   await pickStatesPreference.setValue(database, {
     ...pickStatesPreference.selectValue(state),
