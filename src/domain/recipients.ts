@@ -14,6 +14,7 @@ export interface ParsedRecipients {
 const LINE_BREAK = /[\r\n\u2028\u2029]+/;
 /** A quoted display name, or Outlook's unquoted "Patel, Dev <…>", up to its angle bracket. */
 const DISPLAY_NAME = /"[^"]*" ?(?=<)|(?:^|[,;]) ?[\p{L} '’-]+,[\p{L} .'’-]+(?=<)/gu;
+const HEADER_NAME = /^(?:to|cc|bcc):/i;
 const ENTRY_SEPARATOR = /[,;،、|]/;
 const WORD_SEPARATOR = /[ <>()[\]"“”:]+/;
 const EDGE_PUNCTUATION = /^[-'‘•*.]+|['.!?]+$/g;
@@ -44,6 +45,7 @@ function splitLine(line: string): string[] {
   // A tab divides the cells of a spreadsheet row, as a colon divides a name from its address.
   return normalizeText(line.replace(/\t/g, ': '))
     .normalize('NFKC')
+    .replace(HEADER_NAME, '')
     .replace(MAILTO_QUERY, '$1')
     .replace(DISPLAY_NAME, ',')
     .split(ENTRY_SEPARATOR)

@@ -1,3 +1,4 @@
+import { MAX_RECIPIENTS_PER_EMAIL } from '@/domain/limits';
 import type { Match } from '@/domain/records';
 import { attachmentFormatSchema, type AttachmentFormat } from '@/domain/serverApi';
 
@@ -20,17 +21,28 @@ async function rememberRecipients(database: LocalDatabase, squadId: string, reci
   await updateRecord(database, 'squads', squadId, () => ({ emailRecipients: recipients }));
 }
 
+interface EmailRequest {
+  match: Match;
+  format: AttachmentFormat;
+  recipients: string[];
+  /** Addresses that an earlier attempt reached: they stay remembered but get no second email. */
+  deliveredRecipients?: string[];
+}
+
 /**
- * Emails the team sheet once, without retries. `recipients` are remembered first, so that a failed
- * request does not lose them.
+ * Emails the team sheet once, without retries. The recipients are remembered first, so that a
+ * failed request does not lose them.
  */
 export async function sendTeamSheet(
   app: AppContextValue,
-  match: Match,
-  format: AttachmentFormat,
-  recipients: string[],
+  { match, format, recipients, deliveredRecipients = [] }: EmailRequest,
 ) {
-  await rememberRecipients(app.database, match.squadId, recipients);
+  const allRecipients = [...new Set([...deliveredRecipients, ...recipients])];
+  await rememberRecipients(
+    app.database,
+    match.squadId,
+    allRecipients.slice(0, MAX_RECIPIENTS_PER_EMAIL),
+  );
   await syncMatch(app, match.id);
   const request = { matchId: match.id, format, recipients };
   return app.services.serverApi.callFunction('sendTeamSheet', request);

@@ -46,7 +46,7 @@ export function CostSheet({ match, onClose }: { match: Match; onClose(): void })
 
   return (
     <Sheet
-      title="What does the pitch cost?"
+      title="What’s the cost?"
       hasChanges={formState.isDirty}
       onClose={onClose}
       footer={<Button label="Save cost" isBusy={isPending} onPress={submitForm} />}

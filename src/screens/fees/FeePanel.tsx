@@ -33,9 +33,9 @@ function NoCostCard({ match }: { match: Match }) {
     <Card>
       <EmptyState
         isCompact
-        icon="cash"
+        icon="wallet"
         title="Split the pitch cost"
-        message="See what each person owes and tick off who’s paid. No money moves through the app."
+        message="Tick off who’s paid and see who owes. No money moves through the app."
       >
         {lastCost !== undefined && (
           <Button
@@ -73,7 +73,7 @@ function CostCard({ match, statement }: { match: Match; statement: FeeStatement 
           subtitle={
             surplusPence > 0 ? `Rounding up leaves ${formatMoney(surplusPence)} over` : undefined
           }
-          icon="cash"
+          icon="wallet"
           onPress={() => openCostSheet(match)}
         />
         <Divider />
@@ -96,7 +96,7 @@ export function FeePanel({ match }: { match: Match }) {
         <Card>
           <EmptyState
             isCompact
-            icon="cash"
+            icon="wallet"
             title="Nothing to collect"
             message="This match was called off."
           />

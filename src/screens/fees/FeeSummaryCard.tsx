@@ -23,7 +23,7 @@ export function FeeSummaryCard({ match, onPress }: { match: Match; onPress(): vo
     const subtitle = describeFeeWithoutPayers(statement);
     return (
       <ListCard>
-        <ListRow icon="cash" title="Pitch fee" subtitle={subtitle} onPress={onPress} />
+        <ListRow icon="wallet" title="Pitch fee" subtitle={subtitle} onPress={onPress} />
       </ListCard>
     );
   }

@@ -50,7 +50,7 @@ export function PayersSheet({ match, onClose }: { match: Match; onClose(): void 
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button label="Someone else" icon="add" variant="secondary" onPress={openPlayerPicker} />
+          <Button label="Add someone" variant="secondary" onPress={openPlayerPicker} />
           <Button label="Done" onPress={onClose} />
         </ButtonRow>
       }

@@ -58,6 +58,7 @@ export function EmailTeamSheetForm({ match }: { match: Match }) {
   const format = useDatabase(attachmentFormatPreference.selectValue);
   const squad = useDatabase((state) => state.squads.get(match.squadId));
   const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
+  const [deliveredRecipients, setDeliveredRecipients] = useState<string[]>([]);
   const form = useForm({
     resolver: zodResolver(recipientFormSchema),
     defaultValues: { recipients: squad?.emailRecipients ?? [], text: '' },
@@ -68,7 +69,12 @@ export function EmailTeamSheetForm({ match }: { match: Match }) {
   async function sendEmail({ recipients }: { recipients: string[] }) {
     Keyboard.dismiss();
     try {
-      const { accepted, rejected } = await sendTeamSheet(app, match, format, recipients);
+      const { accepted, rejected } = await sendTeamSheet(app, {
+        match,
+        format,
+        recipients,
+        deliveredRecipients,
+      });
       const sentMessage = `Sent to ${formatCount(accepted.length, 'person', 'people')}`;
       if (rejected.length === 0) {
         showToast({ message: sentMessage });
@@ -77,6 +83,7 @@ export function EmailTeamSheetForm({ match }: { match: Match }) {
       }
       // Only the refused addresses stay, so that a second attempt sends nobody a duplicate.
       form.reset({ recipients: [], text: rejected.join('\n') });
+      setDeliveredRecipients([...deliveredRecipients, ...accepted]);
       setFailure({
         title: `${sentMessage}, but not to ${rejected.length}`,
         message: `The mail server refused ${formatList(rejected)}. Check the spelling and send again.`,
