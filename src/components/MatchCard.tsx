@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatDate, formatKickoff, formatTime } from '@/domain/dates';
-import { applyCurrentNames, sortForDisplay, type Side } from '@/domain/lineup';
+import { applyCurrentNames, SIDES, sortForDisplay, type Side } from '@/domain/lineup';
 import {
   formatResult,
   formatSideCounts,
@@ -15,18 +15,22 @@ import {
 } from '@/domain/matchState';
 import { getShortNames } from '@/domain/names';
 import type { Match } from '@/domain/records';
-import type { TeamAppearance } from '@/domain/teamStyles';
+import type { MatchTeams } from '@/domain/teamStyles';
 import { useNow } from '@/hooks/useNow';
 import { useTeams } from '@/hooks/useTeams';
 import { OutstandingFeeBadge } from '@/screens/fees/OutstandingFeeBadge';
 import { useDatabase } from '@/store/appContext';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { Badge } from './Badge';
 import { Button } from './Button';
 import { Column, layoutStyles, Row } from './layout';
 import { Shirt } from './Shirt';
 import { Text } from './Text';
+
+const CHARACTER_WIDTH = 7.3;
+const WIDTH_WITHOUT_NAMES = 232;
+const TEXT_ALIGNMENTS = { teamA: 'left', teamB: 'right' } as const;
 
 function useSideNames(match: Match): Record<Side, string> {
   const players = useDatabase((state) => state.players);
@@ -39,23 +43,11 @@ function useSideNames(match: Match): Record<Side, string> {
   return { teamA: formatSide('teamA'), teamB: formatSide('teamB') };
 }
 
-function TeamLabel(props: { team: TeamAppearance; side: Side; isMuted: boolean }) {
-  const styles = useStyles();
-  const isTeamB = props.side === 'teamB';
-  return (
-    <Row aria-hidden fill style={[styles.passive, styles.team, isTeamB && styles.reversed]}>
-      <Shirt colour={props.team.colour} size={30} />
-      <Text
-        variant="label"
-        colour={props.isMuted ? 'textMuted' : 'text'}
-        align={isTeamB ? 'right' : 'left'}
-        numberOfLines={2}
-        style={layoutStyles.shrink}
-      >
-        {props.team.name}
-      </Text>
-    </Row>
-  );
+/** Estimates whether both names fit between the shirts and a four-digit score. */
+function useFitsBesideScore({ teamA, teamB }: MatchTeams): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const nameWidth = Math.max(teamA.name.length, teamB.name.length) * CHARACTER_WIDTH * fontScale;
+  return 2 * nameWidth + WIDTH_WITHOUT_NAMES <= Math.min(width, MAX_CONTENT_WIDTH);
 }
 
 /** The score or, without one, the kick-off time or "Called off". */
@@ -98,7 +90,7 @@ export const MatchCard = memo(function MatchCard({
   const state = getMatchState(match, now);
   const score = getScore(match);
   const winningSide = getWinningSide(score);
-  const isMuted = (side: Side) => state === 'cancelled' || (!!winningSide && winningSide !== side);
+  const fitsBesideScore = useFitsBesideScore(teams);
   const location = [squadName, match.pitch].filter(Boolean).join(' · ');
   const description = [
     formatKickoff(match.kickoff, now),
@@ -106,6 +98,30 @@ export const MatchCard = memo(function MatchCard({
     score ? formatResult(score, teams) : MATCH_STATE_LABELS[state],
     location,
   ];
+
+  function renderTeamName(side: Side) {
+    const isMuted = state === 'cancelled' || (winningSide !== null && winningSide !== side);
+    return (
+      <Text
+        variant="label"
+        colour={isMuted ? 'textMuted' : 'text'}
+        align={TEXT_ALIGNMENTS[side]}
+        numberOfLines={fitsBesideScore ? 1 : 2}
+        style={layoutStyles.shrink}
+      >
+        {teams[side].name}
+      </Text>
+    );
+  }
+
+  function renderShirt(side: Side) {
+    return (
+      <Row aria-hidden fill style={[styles.passive, styles[side]]}>
+        <Shirt colour={teams[side].colour} size={30} />
+        {fitsBesideScore && renderTeamName(side)}
+      </Row>
+    );
+  }
 
   return (
     <View style={styles.card}>
@@ -135,7 +151,7 @@ export const MatchCard = memo(function MatchCard({
         </Text>
       </Row>
       <Row style={styles.scoreRow}>
-        <TeamLabel team={teams.teamA} side="teamA" isMuted={isMuted('teamA')} />
+        {renderShirt('teamA')}
         {state === 'needsScore' ? (
           <Button
             label="Add score"
@@ -150,17 +166,19 @@ export const MatchCard = memo(function MatchCard({
             <Outcome match={match} />
           </View>
         )}
-        <TeamLabel team={teams.teamB} side="teamB" isMuted={isMuted('teamB')} />
+        {renderShirt('teamB')}
       </Row>
       <Column gap="sm" style={[styles.passive, styles.details]}>
-        {hasTeams(match) && (
-          <Row aria-hidden gap="xl" style={styles.names}>
-            <Text variant="caption" colour="textMuted" align="left" style={layoutStyles.fill}>
-              {names.teamA}
-            </Text>
-            <Text variant="caption" colour="textMuted" align="right" style={layoutStyles.fill}>
-              {names.teamB}
-            </Text>
+        {(hasTeams(match) || !fitsBesideScore) && (
+          <Row aria-hidden gap="lg" style={styles.names}>
+            {SIDES.map((side) => (
+              <Column key={side} fill>
+                {!fitsBesideScore && renderTeamName(side)}
+                <Text variant="caption" colour="textMuted" align={TEXT_ALIGNMENTS[side]}>
+                  {names[side]}
+                </Text>
+              </Column>
+            ))}
           </Row>
         )}
         {state === 'draft' && (
@@ -178,8 +196,8 @@ const useStyles = createThemedStyles(({ colours, shadows }) => ({
   pressed: { backgroundColor: colours.primaryTint },
   passive: { pointerEvents: 'none' },
   scoreRow: { minHeight: MIN_TOUCH_SIZE, pointerEvents: 'box-none' },
-  team: { gap: 6 },
-  reversed: { flexDirection: 'row-reverse' },
+  teamA: { gap: 6 },
+  teamB: { gap: 6, flexDirection: 'row-reverse' },
   details: { alignItems: 'flex-start' },
   names: { alignSelf: 'stretch', alignItems: 'flex-start' },
 }));

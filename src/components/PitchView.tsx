@@ -6,7 +6,7 @@ import { computePitchLayout, MARKER_HEIGHT, type PitchMarker } from '@/domain/fo
 import { SIDES } from '@/domain/lineup';
 import type { SheetTeam, TeamSheet } from '@/domain/teamSheet';
 import { createThemedStyles, radii, useTheme } from '@/theme';
-import { getPitchMarkings } from '@/theme/pitchMarkings';
+import { getGoalkeeperColour, getPitchMarkings } from '@/theme/pitchMarkings';
 
 import { Shirt } from './Shirt';
 import { Text } from './Text';
@@ -21,10 +21,9 @@ function describeTeam({ name, players }: SheetTeam): string {
   return `${name}: ${names.join(', ')}.`;
 }
 
-function Marker({ marker, teamColour }: { marker: PitchMarker; teamColour: string }) {
+function Marker({ marker, colour }: { marker: PitchMarker; colour: string }) {
   const styles = useStyles();
-  const { colours } = useTheme();
-  const { x, y, width, label, initials, isGoalkeeper } = marker;
+  const { x, y, width, label, initials } = marker;
   return (
     <View
       style={[
@@ -32,12 +31,7 @@ function Marker({ marker, teamColour }: { marker: PitchMarker; teamColour: strin
         { left: `${(x - width / 2) * 100}%`, top: `${y * 100}%`, width: `${width * 100}%` },
       ]}
     >
-      <Shirt
-        colour={isGoalkeeper ? colours.goalkeeper : teamColour}
-        size={MARKER_HEIGHT - LABEL_HEIGHT}
-        initials={initials}
-        isOnFill
-      />
+      <Shirt colour={colour} size={MARKER_HEIGHT - LABEL_HEIGHT} initials={initials} isOnFill />
       <Text
         variant="captionStrong"
         colour="onFill"
@@ -57,6 +51,7 @@ export function PitchView({ sheet }: { sheet: TeamSheet }) {
   const { colours } = useTheme();
   const [width, setWidth] = useState(DEFAULT_WIDTH);
   const { orientation, height, markers } = computePitchLayout(sheet);
+  const goalkeeperColour = getGoalkeeperColour([sheet.teamA.colour, sheet.teamB.colour]);
   return (
     <View
       accessible
@@ -79,7 +74,11 @@ export function PitchView({ sheet }: { sheet: TeamSheet }) {
         />
       </Svg>
       {markers.map((marker, index) => (
-        <Marker key={index} marker={marker} teamColour={sheet[marker.side].colour} />
+        <Marker
+          key={index}
+          marker={marker}
+          colour={marker.isGoalkeeper ? goalkeeperColour : sheet[marker.side].colour}
+        />
       ))}
     </View>
   );

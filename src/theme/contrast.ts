@@ -18,6 +18,14 @@ export function getContrastRatio(first: string, second: string): number {
   return Math.max(ratio, 1 / ratio);
 }
 
+/** Returns the Euclidean distance of two "#RRGGBB" colours, from 0 to 442. */
+export function getColourDistance(first: string, second: string): number {
+  const secondChannels = parseChannels(second);
+  return Math.hypot(
+    ...parseChannels(first).map((channel, index) => channel - (secondChannels[index] ?? 0)),
+  );
+}
+
 /** Returns `base` with `weight` (0 to 1) of `overlay` mixed in. */
 export function mixColours(base: string, overlay: string, weight: number): string {
   const overlayChannels = parseChannels(overlay);

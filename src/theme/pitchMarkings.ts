@@ -1,3 +1,7 @@
+import { getColourDistance } from './contrast';
+import { lightColours } from './palette';
+
+const MIN_SHIRT_COLOUR_DISTANCE = 70;
 const INSET = 8;
 const CORNER_RADIUS = 12;
 
@@ -36,4 +40,14 @@ export function getPitchMarkings(
           `M${centreX - radius} ${bottom}${area} 1 ${centreX + radius} ${bottom}`,
         ];
   return [...boundary, ...halfwayLineAndAreas, drawCircle(centreX, centreY, 26)].join('');
+}
+
+/** Returns a goalkeeper's shirt colour that cannot be mistaken for one of `teamColours`. */
+export function getGoalkeeperColour(teamColours: readonly string[]): string {
+  const { goalkeeper, accent, text } = lightColours;
+  const isDistinct = (candidate: string) =>
+    teamColours.every(
+      (colour) => getColourDistance(candidate, colour) >= MIN_SHIRT_COLOUR_DISTANCE,
+    );
+  return [goalkeeper, accent].find(isDistinct) ?? text;
 }

@@ -52,9 +52,11 @@ export function RatingsCard({ lineup, teams }: { lineup: Lineup; teams: MatchTea
   return (
     <Card style={styles.card}>
       <SectionHeader
-        title="On the day"
+        title="Ratings that day"
         action={
-          <Badge label={formatGapLabel(lineup, teams)} tone={isLevel ? 'accent' : 'neutral'} />
+          <View style={styles.gap}>
+            <Badge label={formatGapLabel(lineup, teams)} tone={isLevel ? 'accent' : 'neutral'} />
+          </View>
         }
       />
       <Row gap="lg" style={styles.columns}>
@@ -86,6 +88,7 @@ export function RatingsCard({ lineup, teams }: { lineup: Lineup; teams: MatchTea
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
+  gap: { maxWidth: '48%' },
   columns: { alignItems: 'flex-start' },
   team: { paddingBottom: spacing.sm },
   player: {

@@ -23,18 +23,19 @@ import { spacing, useTheme } from '@/theme';
 import { useMatchBarHeight } from './MatchBar';
 
 const OVERSCROLL_HEIGHT = 800;
+const LONG_NAME_LENGTH = 8;
 
 function TeamBadge({ team, isWinner }: { team: TeamAppearance; isWinner: boolean }) {
   return (
     <Column fill gap="xs" style={layoutStyles.centred}>
       <Shirt colour={team.colour} size={52} isOnFill />
       <Text
-        variant="label"
+        variant="number"
         colour="onFill"
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.3}
-        style={styles.teamName}
+        style={[styles.teamName, team.name.length > LONG_NAME_LENGTH && styles.longTeamName]}
       >
         {team.name}
       </Text>
@@ -60,7 +61,7 @@ export function Scoreboard({ match, onEditScore }: { match: Match; onEditScore()
       <GradientPanel gradient="scoreboard" shape="header" style={[styles.panel, { paddingTop }]}>
         <Row gap="xs" style={styles.row}>
           <TeamBadge team={teams.teamA} isWinner={winningSide === 'teamA'} />
-          <Column style={layoutStyles.centred}>
+          <Column gap="xs" style={layoutStyles.centred}>
             <Text
               role="heading"
               aria-label={score ? formatResult(score, teams) : undefined}
@@ -103,4 +104,5 @@ const styles = StyleSheet.create({
   panel: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
   row: { alignItems: 'flex-start', paddingTop: spacing.xs },
   teamName: { maxWidth: '100%' },
+  longTeamName: { fontSize: 15, lineHeight: 18 },
 });

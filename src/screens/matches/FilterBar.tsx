@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
@@ -76,23 +76,29 @@ export function FilterBar({
 
   return (
     <Column gap="sm" style={styles.bar}>
-      <Row>
-        <Row fill>
+      <Row gap="xs">
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
           <Chip
             label={squadLabel}
             aria-label={`Showing: ${squadLabel}`}
             trailingIcon="chevron-down"
             isSelected
             onPress={openSquadMenu}
+            style={styles.chip}
           />
           <Chip
             role="checkbox"
             label={needsScoreCount > 0 ? `Needs score · ${needsScoreCount}` : 'Needs score'}
             isSelected={filters.isNeedsScoreOnly}
             onPress={onToggleNeedsScore}
-            style={styles.needsScore}
+            style={styles.chip}
           />
-        </Row>
+        </ScrollView>
         <IconButton
           icon={isSearchOpen ? 'close' : 'search'}
           label={isSearchOpen ? 'Close search' : 'Search matches'}
@@ -107,5 +113,6 @@ export function FilterBar({
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  needsScore: { flexShrink: 0 },
+  chips: { gap: 6 },
+  chip: { maxWidth: 200, paddingHorizontal: spacing.md },
 });

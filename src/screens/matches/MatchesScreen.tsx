@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { scrollProps } from '@/components/ScrollArea';
 import { SkeletonList } from '@/components/Skeleton';
 import { TabHeader } from '@/components/TabHeader';
-import type { HistoryItem } from '@/domain/history';
+import { formatMatchCount, type HistoryItem } from '@/domain/history';
 import { FREE_HISTORY_MONTHS } from '@/domain/limits';
 import { formatCount } from '@/domain/text';
 import { useIsAwaitingFirstSync } from '@/hooks/useIsAwaitingFirstSync';
@@ -91,7 +91,10 @@ export function MatchesScreen() {
     );
   }
 
-  const subtitle = `${summary.playedCount} played · ${formatCount(summary.goalCount, 'goal')}`;
+  const subtitle =
+    summary.playedCount > 0
+      ? `${summary.playedCount} played · ${formatCount(summary.goalCount, 'goal')}`
+      : formatMatchCount(matches.length);
   return (
     <Screen isScrollable={false} header={<MatchesHeader subtitle={subtitle} />}>
       <FilterBar
