@@ -2,7 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { GoalkeeperBadge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
-import { layoutStyles, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { isGoalkeeper } from '@/domain/lineup';
@@ -52,7 +52,7 @@ export function PlayerChip({
           variant="label"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-          style={[styles.name, layoutStyles.shrink]}
+          style={styles.name}
         >
           {player.name}
         </Text>
@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(({ colours, shadows, isDark }) => ({
     backgroundColor: colours.primaryTint,
   },
   changed: { borderColor: colours.successText, backgroundColor: colours.successTint },
-  name: { fontSize: 14, lineHeight: CELL_LINE_HEIGHT },
+  name: { flexShrink: 1, minWidth: 0, fontSize: 14, lineHeight: CELL_LINE_HEIGHT },
   mark: {
     position: 'absolute',
     top: -6,

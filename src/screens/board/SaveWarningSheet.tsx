@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { DividedList } from '@/components/Card';
+import { DividedList, Divider } from '@/components/Card';
 import { ShirtsArt } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { Column, layoutStyles, Row } from '@/components/layout';
@@ -103,11 +103,18 @@ export function SaveWarningSheet({
       subtitle={isClear ? 'This match is ready to save.' : `${problemCount} off with this match.`}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          {!isClear && <Button label="Save anyway" variant="secondary" onPress={saveMatch} />}
-          <Button label={backLabel} variant={isClear ? 'secondary' : 'primary'} onPress={onClose} />
-          {isClear && <Button label="Save now" onPress={saveMatch} />}
-        </ButtonRow>
+        <>
+          {!isClear && <Divider />}
+          <ButtonRow>
+            {!isClear && <Button label="Save anyway" variant="secondary" onPress={saveMatch} />}
+            <Button
+              label={backLabel}
+              variant={isClear ? 'secondary' : 'primary'}
+              onPress={onClose}
+            />
+            {isClear && <Button label="Save now" onPress={saveMatch} />}
+          </ButtonRow>
+        </>
       }
     >
       {isClear && <MatchSummary match={match} />}

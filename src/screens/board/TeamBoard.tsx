@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { scrollProps } from '@/components/ScrollArea';
 import { StackHeader } from '@/components/StackHeader';
+import { hasTeams } from '@/domain/matchState';
 import type { MatchInput } from '@/domain/records';
 import type { SaveWarningKind } from '@/domain/saveWarnings';
 import { useTeams } from '@/hooks/useTeams';
@@ -124,7 +125,7 @@ export function TeamBoard({
               disabled={lineup.teamA.length + lineup.teamB.length < 2}
               onPress={editor.rebalanceSides}
             />
-            <Button label={saveLabel} onPress={saveMatch} />
+            <Button label={saveLabel} disabled={!hasTeams(match)} onPress={saveMatch} />
           </ButtonRow>
         </>
       }

@@ -1,5 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { buildSquad } from '../../support/factories';
+import type { AppDriver } from './appDriver';
+
 /** Locates the players of the team, or of the bench, named `groupName`. */
 export function getGroupPlayers(page: Page, groupName: string) {
   return page.getByRole('button', { name: new RegExp(`, rated [\\d.]+, ${groupName}`) });
@@ -47,4 +50,25 @@ export async function pickUpPlayer(page: Page, name: string) {
   const touch = await startTouch(page, getPlayer(page, name));
   await page.getByRole('button', { name: new RegExp(`^${name}, .*selected`) }).waitFor();
   return touch;
+}
+
+/** Opens Pick as a guest with `players`, ticks them all and taps Balance. */
+export async function balancePlayers(app: AppDriver, players) {
+  await app.openAsGuest({ records: { squads: [buildSquad()], players } });
+  await app.tap('Select all');
+  await app.tap('Balance');
+  await getTotal(app.page, 'teamA').waitFor();
+}
+
+export async function readTotals(page: Page) {
+  return [
+    Number(await getTotal(page, 'teamA').innerText()),
+    Number(await getTotal(page, 'teamB').innerText()),
+  ];
+}
+
+/** Returns the name of the first Reds player whose rating matches `ratingPattern`. */
+export async function findRedsPlayerName(page: Page, ratingPattern = '.+') {
+  const player = page.getByRole('button', { name: new RegExp(`, rated ${ratingPattern}, Reds`) });
+  return (await player.first().getAttribute('aria-label')).split(',')[0];
 }
