@@ -22,13 +22,18 @@ import { PlayerDetailScreen } from '@/screens/stats/PlayerDetailScreen';
 import { UpgradeScreen } from '@/screens/upgrade/UpgradeScreen';
 
 import type { RootStackParamList } from './routes';
+import { stackPresentation } from './stackPresentation';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
+  const { presentation, screenLayout } = stackPresentation;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, presentation }}
+      screenLayout={screenLayout}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {/* iOS 26 would take a sideways drag of a player for its full-screen back swipe. */}
       <Stack.Screen

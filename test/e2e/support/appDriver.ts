@@ -6,6 +6,9 @@ import { createTestAccount } from '../../support/emulators';
 import { NOW } from '../../support/factories';
 import { toStoragePairs } from '../../support/storagePairs';
 
+/** Long enough for the benchmark's 2,000 matches. */
+const FIRST_SYNC_TIMEOUT_MS = 90_000;
+
 /** Returns a function that appends one unique suffix to each record id that occurs in a text. */
 function createIdRewriter(records) {
   const ids = new Set(Object.values(records).flatMap((list) => list.map(({ id }) => id)));
@@ -55,7 +58,9 @@ export class AppDriver {
     await this.page.waitForURL((url) => url.pathname !== '/sign-in');
     const firstSyncKey = `evensides:${id}:preferences:firstSyncComplete`;
     await expect
-      .poll(() => this.page.evaluate((key) => localStorage.getItem(key), firstSyncKey))
+      .poll(() => this.page.evaluate((key) => localStorage.getItem(key), firstSyncKey), {
+        timeout: FIRST_SYNC_TIMEOUT_MS,
+      })
       .toBe('true');
   }
 
