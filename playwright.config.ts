@@ -1,10 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
-function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
-}
+import { findChromium } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',

@@ -1,15 +1,11 @@
 import { createContext, type PropsWithChildren } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Layer } from './Layer';
 import { layoutStyles } from './layout';
 import { useSheetStack } from './sheetStack';
 
 export const IsTopSheetContext = createContext(false);
-
-/** A covered layer is hidden from screen readers and, through `inert`, from the web's tab order. */
-function Layer({ isCovered, ...props }: ViewProps & { isCovered: boolean }) {
-  return <View aria-hidden={isCovered} {...{ inert: isCovered }} collapsable={false} {...props} />;
-}
 
 /**
  * Renders sheets in the app's own view tree. iOS cannot present a native modal, such as the share

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -16,12 +17,26 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   feedback?: 'scale' | 'fade';
 }
 
+/** react-native-web activates only the button role with the space bar. */
+function getSpaceKeyProps({ role = 'button', disabled }: PressableProps, activate: () => void) {
+  if (Platform.OS !== 'web' || role === 'button' || disabled) return {};
+  return {
+    onKeyDown(event: { key: string; preventDefault(): void }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      activate();
+    },
+  };
+}
+
 /** The base of every control: a role, press feedback and error reporting. */
 export function Touchable({ onPress, style, feedback = 'scale', ...props }: TouchableProps) {
+  const handlePress = () => void Promise.resolve(onPress()).catch(showErrorToast);
   return (
     <Pressable
       role="button"
-      onPress={() => void Promise.resolve(onPress()).catch(showErrorToast)}
+      onPress={handlePress}
+      {...getSpaceKeyProps(props, handlePress)}
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],

@@ -8,7 +8,7 @@ export interface MatchTeams {
   teamB: TeamAppearance;
 }
 
-const REDS = { id: 'reds', name: 'Reds', colour: '#E5383B' };
+const REDS = { id: 'reds', name: 'Reds', colour: '#DC2F33' };
 const BLUES = { id: 'blues', name: 'Blues', colour: '#2F6FED' };
 
 export const PRESET_TEAM_STYLES: readonly TeamAppearance[] = [

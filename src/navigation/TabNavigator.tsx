@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 
+import { Layer } from '@/components/Layer';
+import { layoutStyles } from '@/components/layout';
 import { MatchesScreen } from '@/screens/matches/MatchesScreen';
 import { PickScreen } from '@/screens/pick/PickScreen';
 import { PlayersScreen } from '@/screens/players/PlayersScreen';
@@ -11,10 +15,19 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+function TabLayer({ children }: PropsWithChildren) {
+  return (
+    <Layer isCovered={!useIsFocused()} style={layoutStyles.fill}>
+      {children}
+    </Layer>
+  );
+}
+
 export function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabLayer>{children}</TabLayer>}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Pick" component={PickScreen} />

@@ -3,7 +3,7 @@ const sharedColours = {
   danger: '#D92D2D',
   neutral: '#64748B',
   onFill: '#FFFFFF',
-  onFillMuted: '#D5E1FA',
+  onFillMuted: '#DEE8FC',
   onFillTint: 'rgba(255, 255, 255, 0.14)',
   onFillLine: 'rgba(255, 255, 255, 0.4)',
   accent: '#C8F53C',
@@ -89,7 +89,7 @@ export const avatarColourPairs = [
 
 /** The shirt colours that a custom team can choose, by accessible name. */
 export const shirtColours = {
-  Red: '#E5383B',
+  Red: '#DC2F33',
   Claret: '#7A1F3D',
   Orange: '#FF8A1F',
   Amber: '#F5B301',

@@ -7,21 +7,25 @@ const VIEWPORTS = [
   { width: 1280, height: 800 },
 ];
 
-test.use({ reducedMotion: 'reduce', deviceScaleFactor: 2 });
+/** SCREENSHOT_VARIANTS selects some of these by name, such as "390.light 320.dark". */
+const VARIANTS = VIEWPORTS.flatMap((viewport) =>
+  (['light', 'dark'] as const).map((colorScheme) => ({
+    viewport,
+    colorScheme,
+    name: `${viewport.width}.${colorScheme}`,
+  })),
+).filter(({ name }) => process.env.SCREENSHOT_VARIANTS?.includes(name) ?? true);
 
-for (const { name, openScene } of listScenes()) {
-  test(name, async ({ app, page }) => {
-    await openScene({ app, page });
-    for (const viewport of VIEWPORTS) {
+test.use({ reducedMotion: 'reduce', deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) });
+
+for (const scene of listScenes()) {
+  test(scene.name, async ({ app, page }) => {
+    await scene.openScene({ app, page });
+    for (const { viewport, colorScheme, name } of VARIANTS) {
       await page.setViewportSize(viewport);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await waitForFrames(page);
-        await page.screenshot({
-          path: `screenshots/${name}.${viewport.width}.${colorScheme}.png`,
-          scale: viewport.width > 400 ? 'css' : 'device',
-        });
-      }
+      await page.emulateMedia({ colorScheme });
+      await waitForFrames(page);
+      await page.screenshot({ path: `screenshots/${scene.name}.${name}.png` });
     }
   });
 }

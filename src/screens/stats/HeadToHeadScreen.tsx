@@ -13,7 +13,7 @@ import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getShortNames } from '@/domain/names';
-import { filterPairMatches } from '@/domain/pairStats';
+import { filterPairMatches, type Relation } from '@/domain/pairStats';
 import { computePlayerStats, createEmptyStats, formatPercent } from '@/domain/playerStats';
 import type { Player } from '@/domain/records';
 import { formatCount } from '@/domain/text';
@@ -90,7 +90,7 @@ export function HeadToHeadScreen({ navigation, route }: ScreenProps<'HeadToHead'
         </Column>
         <PlayerColumn player={otherPlayer} onPress={openPlayer} />
       </GradientPanel>
-      <SegmentedControl
+      <SegmentedControl<Relation>
         label="Games"
         options={RELATIONS}
         value={relation}

@@ -12,6 +12,7 @@ import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { filterPlayerMatches } from '@/domain/pairStats';
 import { computePlayerStats, formatPercent } from '@/domain/playerStats';
+import { POSITION_LABELS } from '@/domain/positions';
 import type { Player } from '@/domain/records';
 import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
 import type { ScreenProps } from '@/navigation/routes';
@@ -24,7 +25,6 @@ import { MatchListScreen } from './MatchListScreen';
 import { FigurePanel, formatStreak, FormStrip, RecordBar } from './ResultViews';
 import { TopPairs } from './TopPairs';
 
-const POSITION_LABELS = { gk: 'Goalkeeper', outfield: 'Outfield', any: 'Anywhere' };
 const MAX_LARGE_NAME_LENGTH = 16;
 
 function PlayerIdentity({ player }: { player: Player }) {

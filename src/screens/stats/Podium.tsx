@@ -59,7 +59,13 @@ export function Podium({ rows, formatValue, onPress }: PodiumProps) {
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  card: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingBottom: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingBottom: 0,
+    paddingHorizontal: spacing.xl,
+  },
   column: { flex: 1, alignItems: 'center' },
   name: { marginTop: spacing.xs, maxWidth: '100%' },
   step: {

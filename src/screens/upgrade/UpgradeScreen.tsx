@@ -37,7 +37,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>) {
         <Text colour="onFillMuted" align="center">
           {isPaid
             ? 'Manage or cancel it in your app store’s subscriptions.'
-            : 'For whoever runs the game, week in, week out.'}
+            : 'For whoever runs the game each week.'}
         </Text>
       </GradientPanel>
       <PlanComparison />
