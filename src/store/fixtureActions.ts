@@ -20,7 +20,11 @@ export async function pickTeamFor(database: LocalDatabase, occurrence: Occurrenc
 }
 
 /** Removes the details that Pick took from `fixture`: of one `date`, or by default of any. */
-async function clearPickDetails(database: LocalDatabase, { id, squadId }: Fixture, date?: string) {
+export async function clearPickDetails(
+  database: LocalDatabase,
+  { id, squadId }: Fixture,
+  date?: string,
+) {
   const { details } = selectPickState(database.getState(), squadId);
   if (details?.fixtureId === id && (date === undefined || details.fixtureDate === date)) {
     await updatePickState(database, squadId, { details: null });

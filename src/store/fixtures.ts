@@ -10,6 +10,7 @@ import {
 import type { MatchInput } from '@/domain/records';
 
 import type { DatabaseState } from './databaseState';
+import { selectPickState } from './pick';
 
 type ScheduleRecords = Pick<DatabaseState, 'fixtures' | 'matches'>;
 
@@ -74,4 +75,14 @@ export function toMatchDetails({ fixture, date, kickoff, match }: Occurrence): F
     fixtureId: fixture.id,
     fixtureDate: date,
   };
+}
+
+/** Tests whether Pick is prefilled from the given week of a fixture. */
+export function selectIsPicking(
+  state: DatabaseState,
+  week: Pick<MatchInput, 'squadId' | 'fixtureId' | 'fixtureDate'>,
+): boolean {
+  const { details } = selectPickState(state, week.squadId);
+  if (!details?.fixtureId) return false;
+  return details.fixtureId === week.fixtureId && details.fixtureDate === week.fixtureDate;
 }

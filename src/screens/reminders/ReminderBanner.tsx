@@ -1,9 +1,14 @@
 import { useMemo } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Column, layoutStyles, Row } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { isDueInApp, type ReminderJob } from '@/domain/reminders';
 import { useNow } from '@/hooks/useNow';
 import { useApp, useDatabase } from '@/store/appContext';
+import { selectIsPicking } from '@/store/fixtures';
 import {
   dismissedRemindersPreference,
   dismissReminder,
@@ -11,26 +16,33 @@ import {
   toPushJob,
 } from '@/store/reminders';
 import { usePushStatus } from '@/store/reminderScheduler';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { openReminder } from './openReminder';
 
-function getActionLabel({ kind, hasTeams }: ReminderJob): string {
-  if (kind === 'after') return 'Add the score';
-  return hasTeams ? 'See the teams' : 'Pick the teams';
+/** Returns the latest due job that the organiser has neither dismissed nor started on. */
+function useLatestDueJob(): ReminderJob | undefined {
+  const fixtures = useDatabase((state) => state.fixtures);
+  const matches = useDatabase((state) => state.matches);
+  const now = useNow();
+  const dueJobs = useMemo(
+    () => listReminderJobs({ fixtures, matches }, now, 1).filter((job) => isDueInApp(job, now)),
+    [fixtures, matches, now],
+  );
+  return useDatabase((state) =>
+    dueJobs
+      .filter((job) => !dismissedRemindersPreference.selectValue(state).includes(job.id))
+      .filter((job) => job.kind === 'after' || !selectIsPicking(state, job))
+      .at(-1),
+  );
 }
 
 function LatestReminder() {
+  const styles = useStyles();
   const { database } = useApp();
-  const fixtures = useDatabase((state) => state.fixtures);
-  const matches = useDatabase((state) => state.matches);
   const squads = useDatabase((state) => state.squads);
-  const dismissedIds = useDatabase(dismissedRemindersPreference.selectValue);
   const now = useNow();
-  const jobs = useMemo(
-    () => listReminderJobs({ fixtures, matches }, now, 1),
-    [fixtures, matches, now],
-  );
-  const job = jobs.filter((due) => isDueInApp(due, now) && !dismissedIds.includes(due.id)).at(-1);
+  const job = useLatestDueJob();
   if (!job) return null;
 
   const pushJob = toPushJob(job, squads, now);
@@ -43,14 +55,23 @@ function LatestReminder() {
   }
 
   return (
-    <Notice
-      icon={job.kind === 'before' ? 'alarm' : 'football'}
-      tone="warning"
-      title={pushJob.title}
-      message={pushJob.body}
-      action={{ label: getActionLabel(job), onPress: openJob }}
-      onDismiss={dismiss}
-    />
+    <Row style={styles.banner}>
+      <Touchable feedback="fade" onPress={openJob} style={[layoutStyles.fill, styles.content]}>
+        <Icon name={job.kind === 'before' ? 'alarm' : 'football'} size={24} colour="warning" />
+        <Column fill>
+          <Row gap="xs">
+            <Text variant="label" align="left" style={layoutStyles.shrink}>
+              {pushJob.title}
+            </Text>
+            <Icon name="chevron-forward" size={16} colour="warning" />
+          </Row>
+          <Text variant="caption" align="left" numberOfLines={1}>
+            {pushJob.body}
+          </Text>
+        </Column>
+      </Touchable>
+      <IconButton icon="close" label="Dismiss reminder" colour="textMuted" onPress={dismiss} />
+    </Row>
   );
 }
 
@@ -61,3 +82,14 @@ export function ReminderBanner() {
   );
   return isNeeded ? <LatestReminder /> : null;
 }
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  banner: { gap: 0, borderRadius: radii.card, backgroundColor: colours.warningTint },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+    paddingLeft: spacing.lg,
+  },
+}));

@@ -15,6 +15,9 @@ export async function openReminder(database: LocalDatabase, job: PushJob): Promi
     fixtureId && fixtureDate ? findOccurrence(state, fixtureId, fixtureDate) : null;
   const match = state.matches.get(job.matchId) ?? occurrence?.match;
 
+  if (job.kind === 'after' && match?.status === 'draft') {
+    return navigationRef.navigate('PastMatch', { draftId: match.id });
+  }
   if (occurrence && !hasTeams(match)) {
     if (job.kind === 'before') return openOccurrence(database, occurrence);
     const params = { fixtureId: occurrence.fixture.id, fixtureDate: occurrence.date };
