@@ -21,6 +21,9 @@ const NON_NAME_CHARACTERS = /[^\p{L}\p{M}\p{N} .'’_\u200C-]|\uFE0F|\u20E3/gu;
 const EDGE_PUNCTUATION = /^[^\p{L}\p{N}]+|[^\p{L}\p{M}\p{N}]+$/gu;
 const DATE_OR_TIME =
   /\d[:./]\d|\d ?(?:[ap]m|st|nd|rd|th)\b|\d{3}|\b(?:mon|tues?|wed|thu(?:rs?)?|fri|sat|sun) \d/i;
+/** "Max" and "Price" are also names, so they count only before a number. */
+const LIMIT_OR_PRICE = /^(?:price[ :-]+[£$€\d]|max[ :-]+\d\d)/i;
+const POSSESSIVE = /['’]s$/;
 const ADDRESS = /:\/\/|www\.|\w@\w/i;
 
 /** One person on a list. */
@@ -47,6 +50,7 @@ function splitNameAndNote(text: string, isNumbered: boolean): [name: string, not
   const noteIndex = words.findIndex((word, index) => {
     // A single letter is an initial.
     if (index === 0 || !/\p{L}.|^[a-z]$/u.test(word)) return false;
+    if (POSSESSIVE.test(words[index - 1] ?? '')) return false;
     const isKnownNote = parseNote(words.slice(index).join(' ')).isComplete;
     return isKnownNote || (isNumbered && isSentenceWord(word, index));
   });
@@ -78,7 +82,8 @@ export function parseSignupItem(text: string, isNumbered: boolean): SignupItem |
     .replace(BRACKETED_NOTE, ' ')
     .replace(/^[^\p{L}\p{N}]+/u, '');
   const [nameText = '', ...separatedNotes] = unbracketedText.split(NOTE_SEPARATOR);
-  if (!isNumbered && DATE_OR_TIME.test(unbracketedText)) return null;
+  const isDetail = DATE_OR_TIME.test(unbracketedText) || LIMIT_OR_PRICE.test(unbracketedText);
+  if (isDetail && !isNumbered) return null;
 
   const bareText = stripDecoration(nameText);
   const isNoteOnly = parseNote(bareText).isComplete && bareText.length !== 1;

@@ -1,4 +1,4 @@
-import { parseTableHeader } from './signupListTable';
+import { findTable } from './signupListTable';
 import { normalizeText } from './text';
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
@@ -15,6 +15,7 @@ const DAY_AND_MONTH =
   /^[*_ ]{0,4}\d\d?\.? (?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|(?:oct(?:ober)?|nov|dec)(?:ember)?)\b/i;
 /** No script stacks this many marks, and normalising a longer run takes quadratic time. */
 const EXCESS_MARKS = /(\p{M}{16})\p{M}+/gu;
+const HTML_TAG = /<\/?[a-z]{1,6}>/gi;
 const INLINE_NUMBER = / (?=\d\d?[.)] ?\p{L})/u;
 const STRUCK_CHARACTERS = /(?:[^\u0336]\u0336)+/gu;
 const STRUCK_TEXT = /~{1,2}([^~ ](?:[^~]{0,160}[^~ ])?)~{1,2}(?!\p{L})/gu;
@@ -50,21 +51,14 @@ function splitMarker(text: string, isAfterNumber: boolean): Pick<SignupLine, 'te
 /** Splits pasted text into lines, and "1. Ana 2. Ben" into one line per number. */
 export function splitSignupLines(pastedText: string): SignupLine[] {
   const lines: SignupLine[] = [];
-  let formatTableRow: ReturnType<typeof parseTableHeader> = null;
-  for (const rawLine of pastedText.replace(EXCESS_MARKS, '$1').split(LINE_BREAK)) {
+  const rawLines = pastedText.replace(EXCESS_MARKS, '$1').replace(HTML_TAG, '').split(LINE_BREAK);
+  const table = findTable(rawLines);
+  for (const rawLine of rawLines.slice(0, table?.headerIndex)) {
     const source = normalizeText(rawLine);
     if (source === '') {
       if (lines.at(-1)?.source) lines.push({ source, text: '', marker: 'none' });
       continue;
     }
-    if (formatTableRow) {
-      const text = normalizeText(formatTableRow(rawLine));
-      if (/[^ ,;"]/.test(source)) lines.push({ source, text, marker: 'punctuated' });
-      continue;
-    }
-    formatTableRow = parseTableHeader(rawLine);
-    if (formatTableRow) continue;
-
     const line = normalizeText(rawLine.trim().replaceAll('\t', '|'));
     const [prefix = '', sender] = MESSAGE_PREFIX.exec(line) ?? [];
     const body = markStruckText(line.slice(prefix.length));
@@ -78,7 +72,8 @@ export function splitSignupLines(pastedText: string): SignupLine[] {
       });
     });
   }
-  return lines;
+  const tableLines = table?.rows.map((row) => ({ ...row, marker: 'punctuated' as const })) ?? [];
+  return [...lines, ...tableLines];
 }
 
 /**

@@ -1,6 +1,7 @@
-import { toSearchKey } from './text';
+import { normalizeText, toSearchKey } from './text';
 
 const DELIMITERS = ['\t', ';', ','];
+const QUOTED_CELL = /"[^"]*"/g;
 const NAME_COLUMN = /^(?:(?:player|full|first|given) ?name|name|player)s?$/;
 const SURNAME_COLUMN = /^(?:surname|(?:last|family) ?name)$/;
 const NOTE_COLUMN =
@@ -12,7 +13,7 @@ const FALSE_CELL = /^(?:n|false)$/i;
 /** A delimiter between double quotes belongs to its cell. */
 function splitCells(line: string, delimiter: string): string[] {
   return line
-    .replace(/"[^"]*"/g, (cell) => cell.slice(1, -1).replaceAll(delimiter, ' '))
+    .replace(QUOTED_CELL, (cell) => cell.slice(1, -1).replaceAll(delimiter, ' '))
     .split(delimiter)
     .map((cell) => cell.trim());
 }
@@ -26,11 +27,32 @@ function formatRow(columns: string[], cells: string[]): string {
   return [name, ...notes.map((note) => `(${note})`)].join(' ');
 }
 
-/** Returns a function that rewrites a row below the header `line` as "Ana Costa (GK)", or null. */
-export function parseTableHeader(line: string): ((row: string) => string) | null {
+function parseHeader(line: string) {
   const delimiter = DELIMITERS.find((candidate) => line.includes(candidate));
   if (!delimiter) return null;
   const columns = splitCells(line, delimiter).map((cell) => toSearchKey(cell.replaceAll('_', ' ')));
-  if (!columns.some((column) => NAME_COLUMN.test(column))) return null;
-  return (row) => formatRow(columns, splitCells(row, delimiter));
+  return columns.some((column) => NAME_COLUMN.test(column)) ? { delimiter, columns } : null;
+}
+
+/**
+ * Finds a header with a name column in `lines`, and rewrites each row below it as "Ana Costa (GK)".
+ * Returns null when there is no such header.
+ */
+export function findTable(lines: readonly string[]) {
+  for (const [headerIndex, line] of lines.entries()) {
+    const header = parseHeader(line);
+    if (!header) continue;
+    const rows = lines
+      .slice(headerIndex + 1)
+      .join('\n')
+      .replace(QUOTED_CELL, (cell) => cell.replaceAll('\n', ' '))
+      .split('\n')
+      .filter((row) => /[^\s,;"]/.test(row))
+      .map((row) => ({
+        source: normalizeText(row),
+        text: normalizeText(formatRow(header.columns, splitCells(row, header.delimiter))),
+      }));
+    return { headerIndex, rows };
+  }
+  return null;
 }

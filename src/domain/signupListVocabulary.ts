@@ -43,7 +43,7 @@ const TERMS = [
   createTerm(
     {},
     'is|im|i am|i|sorry|please|pls|thanks|lads|guys|mate|all|for|so far|list|tonight|this week',
-    'captain|capt|guest|def|defender|mid|midfielder|fwd|striker|any|anywhere',
+    'captain|capt|def|defender|mid|midfielder|fwd|striker|any|anywhere',
     WEEKDAY,
   ),
 ];
@@ -68,8 +68,8 @@ const LOWER_CASE_VERBS = new Set(['will', 'may', 'might', 'can', 'has', 'was', '
 /** Words of titles and match details. */
 const DETAIL_WORD = new RegExp(
   `^(?:${WEEKDAY}s?|tonight|today|tomorrow|week|weekly|night|football|footy|footie|soccer|futsal` +
-    '|fives|sevens|game|match|kick|ko|pitch|venue|where|when|location|address|time|date|cost|price' +
-    '|fee|each|account|list|signup|sign|teams?|players|lads|guys|total|max|deleted|omitted)$',
+    '|fives|sevens|game|match|kick|pitch|venue|where|when|location|address|time|date|cost' +
+    '|fee|each|account|list|signup|sign|teams?|players|lads|guys|total|deleted|omitted)$',
 );
 
 /** Returns the lower-case words of `text`, without accents, digits or punctuation. */

@@ -1,5 +1,6 @@
 import { UserFacingError } from '@/domain/errors';
 
+import { discardBoard, selectBoard } from './board';
 import type { LocalDatabase } from './localDatabase';
 import { createDeleteChanges, saveRecord, updateRecord } from './recordActions';
 import { createSquadInput, saveDefaultSquad, type SquadInput } from './squads';
@@ -27,9 +28,9 @@ export function listSquadFixtureIds(database: LocalDatabase, squadId: string): s
     .map(({ id }) => id);
 }
 
-/** Deletes a squad and its fixtures; its players and matches stay. Rejects for the last squad. */
-export function deleteSquad(database: LocalDatabase, squadId: string): Promise<void> {
-  return database.commitChanges(() => {
+/** Deletes a squad, its fixtures and its board; players and matches stay. Rejects for the last one. */
+export async function deleteSquad(database: LocalDatabase, squadId: string): Promise<void> {
+  await database.commitChanges(() => {
     if (database.getState().squads.size <= 1) {
       throw new UserFacingError('You need at least one squad. Rename this one instead.');
     }
@@ -38,4 +39,5 @@ export function deleteSquad(database: LocalDatabase, squadId: string): Promise<v
       ...createDeleteChanges(database, 'squads', [squadId]),
     ];
   });
+  if (selectBoard(database.getState())?.match.squadId === squadId) await discardBoard(database);
 }

@@ -78,6 +78,8 @@ testCases('titles and footers', [
 ]);
 
 testCases('names', [
+  ['Max\nOwen Price\nKo Itakura\nMax 14\nPrice: £5', 'Max; Owen Price; Ko Itakura'],
+  ['1. Tom’s mate\n2. Guest', 'Tom’s mate; Guest'],
   ['Will\nMay\nJi-sung Park\nVirgil van Dijk', 'Will; May; Ji-sung Park; Virgil van Dijk'],
   ['Tariq A\nSam I.\nBen 2\nPlayer 1\nJ', 'Tariq A; Sam I; Ben 2; Player 1; J'],
   ['1. Sunday Oliseh\n2. Matty Cash\n3. D’Arcy', 'Sunday Oliseh; Matty Cash; D’Arcy'],
@@ -131,6 +133,7 @@ testCases('guests', [
 ]);
 
 testCases('spreadsheets', [
+  ['Name,Notes\nAna,"Knee is fine\nBrings bibs"\n<b>Ben</b>,', 'Ana; Ben'],
   ['Ana\tBen\tCal', 'Ana; Ben; Cal'],
   ['1\tAna Costa\t7.5\tGK\n2\tBen\t6\tDEF', 'Ana Costa [gk]; Ben'],
   ['Name\tTeam\tPaid\tPosition\nAna\tLions\tNo\tGK\nBen\tLions\tYes\t', 'Ana [gk]; Ben'],

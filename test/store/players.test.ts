@@ -1,3 +1,4 @@
+import { selectBoard, startBoard } from '@/store/board';
 import {
   addPlayers,
   PlayerLimitError,
@@ -99,6 +100,14 @@ describe('squad actions', () => {
     const { squads, fixtures, players, matches } = database.getState();
     expect([...squads.keys(), ...fixtures.keys()]).toEqual(['squad-2', 'kept']);
     expect([players.size, matches.size]).toEqual([10, 3]);
+  });
+
+  test('deleteSquad discards the unsaved board of that squad', async () => {
+    const { app, database, players } = await openPool(8);
+    await addSquad(database, 'Sunday Sevens');
+    await startBoard(app, { squadId: SQUAD_ID, playerIds: players.map(({ id }) => id), size: 4 });
+    await deleteSquad(database, SQUAD_ID);
+    expect(selectBoard(database.getState())).toBeNull();
   });
 
   test('deleteSquad rejects the last squad', async () => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -29,7 +30,7 @@ function FirstRunState({ isGuest }: { isGuest: boolean }) {
     >
       <AddPlayersActions />
       {isGuest && (
-        <Row gap="xs" wrap style={{ justifyContent: 'center' }}>
+        <Row gap="xs" wrap style={styles.signIn}>
           <Text colour="textMuted">Got an account?</Text>
           <Button
             label="Sign in"
@@ -77,3 +78,5 @@ export function EmptyPickScreen({ squad }: { squad: SquadInput }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ signIn: { justifyContent: 'center' } });

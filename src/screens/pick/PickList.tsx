@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListCardItem } from '@/components/Card';
 import { ChoiceRow } from '@/components/ChoiceRows';
+import { Row } from '@/components/layout';
 import { scrollProps } from '@/components/ScrollArea';
 import { showToast } from '@/components/toast';
 import { searchPlayers } from '@/domain/nameMatching';
@@ -14,9 +15,9 @@ import { getPlayerRowProps } from '@/screens/players/playerRowProps';
 import { useApp, useDatabase } from '@/store/appContext';
 import { selectPickState, setPlayerSelected } from '@/store/pick';
 import { selectSquadPlayers } from '@/store/selectors';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
-import { SelectionSummary } from './SelectionSummary';
+import { SelectionCount, SelectionSummary } from './SelectionSummary';
 
 const STICKY_INDICES = [0];
 
@@ -61,7 +62,15 @@ export function PickList({ squadId, query, header, onSearch }: PickListProps) {
     openNewPlayerSheet(database, { squadId, name, onAdded: selectNewPlayer });
   }
 
-  function renderItem(item: PickItem, index: number) {
+  function renderItem({ item, index, target }: ListRenderItemInfo<PickItem>) {
+    // The sticky header is a second copy of its item, so it has no controls and is not announced.
+    if (target === 'StickyHeader') {
+      return (
+        <Row aria-hidden style={styles.stickyCount}>
+          <SelectionCount squadId={squadId} />
+        </Row>
+      );
+    }
     if (item === 'summary') return <SelectionSummary squadId={squadId} onSearch={onSearch} />;
     return (
       <ListCardItem index={index - 1} count={items.length - 1}>
@@ -80,17 +89,18 @@ export function PickList({ squadId, query, header, onSearch }: PickListProps) {
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => (typeof item === 'string' ? item : 'player')}
-      stickyHeaderIndices={STICKY_INDICES}
+      stickyHeaderIndices={header ? STICKY_INDICES : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}
-      renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
+      renderItem={(info) => <View style={styles.cell}>{renderItem(info)}</View>}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
   content: { paddingBottom: spacing.sm },
+  stickyCount: { minHeight: MIN_TOUCH_SIZE },
   // Opaque, because the list scrolls over the bottom edge of the header.
   cell: { paddingHorizontal: spacing.lg, backgroundColor: colours.background },
 }));

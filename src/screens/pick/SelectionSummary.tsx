@@ -9,17 +9,35 @@ import { useApp, useDatabase } from '@/store/appContext';
 import { getSelectedPlayers, selectPickState, updatePickState } from '@/store/pick';
 import { selectSquadPlayers } from '@/store/selectors';
 
+/** The ticked count against the required count. */
+export function SelectionCount({ squadId }: { squadId: string }) {
+  const size = useDatabase((state) => selectPickState(state, squadId).size);
+  const selectedCount = useDatabase((state) => getSelectedPlayers(state, squadId).length);
+  return (
+    <Text
+      aria-live="polite"
+      colour="textMuted"
+      maxFontSizeMultiplier={1.5}
+      style={layoutStyles.fill}
+    >
+      <Text variant="label" maxFontSizeMultiplier={1.5}>
+        {selectedCount} here
+      </Text>
+      {` · ${formatRequiredCount(selectedCount, size)}`}
+    </Text>
+  );
+}
+
 interface SelectionSummaryProps {
   squadId: string;
   /** Adds a search button. */
   onSearch?(): void;
 }
 
-/** The ticked count against the required count, with Select all or Clear. */
+/** The count, with Select all or Clear. */
 export function SelectionSummary({ squadId, onSearch }: SelectionSummaryProps) {
   const { database } = useApp();
-  const size = useDatabase((state) => selectPickState(state, squadId).size);
-  const selectedCount = useDatabase((state) => getSelectedPlayers(state, squadId).length);
+  const hasSelection = useDatabase((state) => getSelectedPlayers(state, squadId).length > 0);
 
   function selectPlayers(players: readonly Player[]) {
     return updatePickState(database, squadId, { playerIds: players.map(({ id }) => id) });
@@ -38,22 +56,12 @@ export function SelectionSummary({ squadId, onSearch }: SelectionSummaryProps) {
 
   return (
     <Row gap="xs">
-      <Text
-        aria-live="polite"
-        colour="textMuted"
-        maxFontSizeMultiplier={1.5}
-        style={layoutStyles.fill}
-      >
-        <Text variant="label" maxFontSizeMultiplier={1.5}>
-          {selectedCount} here
-        </Text>
-        {` · ${formatRequiredCount(selectedCount, size)}`}
-      </Text>
+      <SelectionCount squadId={squadId} />
       <Button
-        label={selectedCount > 0 ? 'Clear' : 'Select all'}
+        label={hasSelection ? 'Clear' : 'Select all'}
         variant="plain"
         size="small"
-        onPress={selectedCount > 0 ? clearSelection : selectAllPlayers}
+        onPress={hasSelection ? clearSelection : selectAllPlayers}
       />
       {onSearch && (
         <IconButton icon="search" label="Search squad" colour="primaryText" onPress={onSearch} />

@@ -1,31 +1,68 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
-import { ListCard } from '@/components/Card';
+import { Card } from '@/components/Card';
+import { confirmAction } from '@/components/confirmAction';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import type { MatchInput } from '@/domain/records';
+import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
 import { useTeams } from '@/hooks/useTeams';
-import { useDatabase } from '@/store/appContext';
-import { selectBoard } from '@/store/board';
+import { useApp } from '@/store/appContext';
+import { discardBoard, selectBoard } from '@/store/board';
+import { spacing } from '@/theme';
 
 function UnsavedBoardRow({ match }: { match: MatchInput }) {
   const navigation = useNavigation();
+  const { database } = useApp();
   const { teamA, teamB } = useTeams(match);
-  const { lineup } = match;
+
+  async function confirmAndDiscardBoard() {
+    const isConfirmed = await confirmAction({
+      title: 'Discard these teams?',
+      message: 'They haven’t been saved. Your ticks stay as they are.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardBoard(database);
+  }
+
   return (
-    <ListCard>
-      <ListRow
-        icon="shirt"
-        tone="accent"
-        title="Back to your teams"
-        subtitle={`${teamA.name} v ${teamB.name}, ${lineup.teamA.length} v ${lineup.teamB.length} · not saved`}
-        onPress={() => navigation.navigate('TeamBoard')}
+    <Card style={styles.card}>
+      <Column fill>
+        <ListRow
+          leading={<IconTile icon="shirt" tone="accent" />}
+          title="Back to your teams"
+          subtitle={`${teamA.name} v ${teamB.name}, not saved`}
+          trailing={null}
+          onPress={() => navigation.navigate('TeamBoard')}
+        />
+      </Column>
+      <IconButton
+        icon="close"
+        label="Discard teams"
+        colour="textMuted"
+        onPress={confirmAndDiscardBoard}
       />
-    </ListCard>
+    </Card>
   );
 }
 
 /** Leads back to teams that were balanced and not saved. Renders nothing without them. */
 export function UnsavedBoardNotice() {
-  const board = useDatabase(selectBoard);
+  const board = useFocusedDatabase(selectBoard);
   return board && <UnsavedBoardRow match={board.match} />;
 }
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: 0,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+});

@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { Card, ListCard } from '@/components/Card';
-import { Column, Row } from '@/components/layout';
+import { Column, layoutStyles, Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Notice } from '@/components/Notice';
@@ -33,7 +35,7 @@ import { SquadsField } from './SquadsField';
 
 function PlayerFormCard({ form, player }: { form: PlayerForm; player?: Player }) {
   return (
-    <Card style={{ gap: spacing.xl }}>
+    <Card style={styles.card}>
       <PlayerFormFields form={form} editedPlayer={player} />
       <SquadsField form={form} />
     </Card>
@@ -75,9 +77,9 @@ function NewPlayerEditor() {
             label="Save and add another"
             variant="secondary"
             onPress={() => savePlayer(resetForm)}
-            style={{ flexShrink: 1 }}
+            style={layoutStyles.shrink}
           />
-          <Column fill>
+          <Column fill style={styles.saveButton}>
             <Button label="Save" isBusy={isPending} onPress={() => savePlayer(closeEditor)} />
           </Column>
         </Row>
@@ -152,3 +154,5 @@ export function PlayerEditorScreen({ route, navigation }: ScreenProps<'PlayerEdi
   }
   return <ExistingPlayerEditor key={player.id} player={player} />;
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.xl }, saveButton: { minWidth: 88 } });

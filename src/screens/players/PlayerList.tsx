@@ -33,43 +33,49 @@ export function PlayerList() {
   const foundPlayers = searchPlayers(useDatabase(selectPlayers), query);
   const players = sortPlayers(foundPlayers, sortKey, statsByPlayerId);
   return (
-    <FlashList
-      {...scrollProps}
-      data={players}
-      keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <Column gap="sm" style={styles.controls}>
-          <SearchField label="Search players" onSearch={setQuery} />
-          <SegmentedControl
-            role="radio"
-            label="Sort by"
-            options={SORT_OPTIONS}
-            value={sortKey}
-            onChange={setSortKey}
-          />
-          {query === '' && <PlayerLimitNotice />}
-        </Column>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          isCompact
-          icon="search"
-          title="Nobody by that name"
-          message="Check the spelling, or add them as a new player."
+    <>
+      <Column gap="sm" style={styles.controls}>
+        <SearchField label="Search players" onSearch={setQuery} />
+        <SegmentedControl
+          role="radio"
+          label="Sort by"
+          options={SORT_OPTIONS}
+          value={sortKey}
+          onChange={setSortKey}
         />
-      }
-      renderItem={({ item: player, index }) => (
-        <ListCardItem index={index} count={players.length}>
-          <PlayerListRow player={player} stats={statsByPlayerId.get(player.id)} sortKey={sortKey} />
-        </ListCardItem>
-      )}
-    />
+      </Column>
+      <FlashList
+        // Another order starts at the top, with rows in reading order for screen readers.
+        key={`${sortKey}:${query}`}
+        {...scrollProps}
+        data={players}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={query === '' ? <PlayerLimitNotice /> : null}
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            icon="search"
+            title="Nobody by that name"
+            message="Check the spelling, or add them as a new player."
+          />
+        }
+        renderItem={({ item: player, index }) => (
+          <ListCardItem index={index} count={players.length}>
+            <PlayerListRow
+              player={player}
+              stats={statsByPlayerId.get(player.id)}
+              sortKey={sortKey}
+            />
+          </ListCardItem>
+        )}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  controls: { paddingVertical: spacing.md },
+  controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

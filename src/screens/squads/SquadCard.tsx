@@ -8,7 +8,8 @@ import { ListRow } from '@/components/ListRow';
 import { openOptionMenu } from '@/components/menus';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
-import { benchPolicySchema, type BenchPolicy } from '@/domain/fields';
+import { BENCH_POLICIES } from '@/domain/benchPolicies';
+import { benchPolicySchema } from '@/domain/fields';
 import { getFirstName } from '@/domain/names';
 import type { Player } from '@/domain/records';
 import { formatCount, formatList } from '@/domain/text';
@@ -22,11 +23,6 @@ import { openSquadMembersSheet } from './SquadMembersSheet';
 import { openSquadNameSheet } from './SquadNameSheet';
 
 const LISTED_NAME_COUNT = 3;
-
-const BENCH_POLICIES: Record<BenchPolicy, { label: string; description: string }> = {
-  fewestGames: { label: 'Fewest games sit out', description: 'Regulars keep their place.' },
-  mostGames: { label: 'Most games sit out', description: 'Everyone takes a turn.' },
-};
 
 function formatMembers(players: readonly Player[]): string {
   const names = players.slice(0, LISTED_NAME_COUNT).map(({ name }) => getFirstName(name));
