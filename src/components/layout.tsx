@@ -24,7 +24,7 @@ export function Column({ gap, fill, style, ...props }: LayoutProps) {
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centred: { alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
 });
