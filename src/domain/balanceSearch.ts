@@ -7,6 +7,8 @@ const MAX_EXHAUSTIVE_PLAYER_COUNT = 16;
 const MAX_START_COUNT = 2000;
 /** The number of provably closest splits that gives the tie-breaks enough to choose from. */
 const SUFFICIENT_SPLIT_COUNT = 24;
+/** When this many starts have reached the bound with fewer distinct splits, few others exist. */
+const MAX_HIT_COUNT = 120;
 
 /**
  * A bit mask of the players on the same side as player 0; bit `index` stands for `players[index]`.
@@ -15,7 +17,7 @@ const SUFFICIENT_SPLIT_COUNT = 24;
 export type Split = number;
 
 interface Pool {
-  /** Integer half-points. */
+  /** Integer half-points, in descending order. */
   ratings: number[];
   total: number;
   /** The mask of the goalkeepers, or 0 when there are too few to give each side one. */
@@ -64,11 +66,19 @@ function recordSplit(result: SearchResult, split: Split, gap: number): void {
 function searchExhaustively(pool: Pool): SearchResult {
   const { ratings, total } = pool;
   const result: SearchResult = { gap: Infinity, splits: new Set() };
+  const prefixSums = [0];
+  for (const rating of ratings) prefixSums.push((prefixSums.at(-1) ?? 0) + rating);
 
   function fillSide(split: Split, sideTotal: number, startIndex: number, vacancyCount: number) {
+    // Skips the branch when even the best, or the worst, remaining players leave a wider gap.
+    const highestSum = (prefixSums[startIndex + vacancyCount] ?? 0) - (prefixSums[startIndex] ?? 0);
+    const lowestSum = total - (prefixSums[ratings.length - vacancyCount] ?? 0);
+    if (total - 2 * (sideTotal + highestSum) > result.gap) return;
+    if (2 * (sideTotal + lowestSum) - total > result.gap) return;
+
     if (vacancyCount === 0) {
-      const gap = Math.abs(2 * sideTotal - total);
-      if (gap <= result.gap && separatesGoalkeepers(pool, split)) recordSplit(result, split, gap);
+      if (separatesGoalkeepers(pool, split))
+        recordSplit(result, split, Math.abs(2 * sideTotal - total));
       return;
     }
     for (let index = startIndex; index <= ratings.length - vacancyCount; index++) {
@@ -87,24 +97,32 @@ function searchExhaustively(pool: Pool): SearchResult {
   return result;
 }
 
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+/** In `totals[count]`, bit `sum` is set when `count` of the players so far can total `sum`. */
+function addToTotals(totals: readonly bigint[], rating: number): bigint[] {
+  return [...totals, 0n].map((sums, count) => sums | ((totals[count - 1] ?? 0n) << BigInt(rating)));
 }
 
 /**
- * Returns a gap that no split can beat. When all ratings differ by multiples of `step`, a swap
- * changes the difference between the sides by a multiple of `2 * step`, so its remainder is fixed.
+ * Returns the smallest gap that any side total allows, without finding the splits that have it.
+ * The parity of the total is a simpler bound, but pools with a few outliers never reach it and would
+ * use every random start.
  */
-function getGapLowerBound({ ratings, total }: Pool): number {
-  const lowest = Math.min(...ratings);
-  const step = ratings.reduce(
-    (divisor, rating) => getGreatestCommonDivisor(divisor, rating - lowest),
-    0,
-  );
-  const difference = Math.abs(total - 2 * lowest * Math.floor(ratings.length / 2));
-  if (step === 0) return difference;
-  const remainder = difference % (2 * step);
-  return Math.min(remainder, 2 * step - remainder);
+function getGapLowerBound({ ratings, total, goalkeeperMask }: Pool): number {
+  const goalkeepers = ratings.filter((_, index) => isInMask(goalkeeperMask, index));
+  const outfield = ratings.filter((_, index) => !isInMask(goalkeeperMask, index));
+  const isValidCount = (count: number) =>
+    goalkeeperMask === 0 || (count > 0 && count < goalkeepers.length);
+  const goalkeeperTotals = goalkeepers
+    .reduce(addToTotals, [1n])
+    .map((sums, count) => (isValidCount(count) ? sums : 0n));
+  const sideTotals =
+    outfield.reduce(addToTotals, goalkeeperTotals)[Math.floor(ratings.length / 2)] ?? 0n;
+
+  const isReachable = (sideTotal: number) => ((sideTotals >> BigInt(sideTotal)) & 1n) === 1n;
+  let gap = total % 2;
+  while (gap < total && !isReachable((total - gap) / 2) && !isReachable((total + gap) / 2))
+    gap += 2;
+  return gap;
 }
 
 /** Returns the mask of a random half of the players that separates the goalkeepers. */
@@ -143,18 +161,22 @@ function improveBySwaps(pool: Pool, sideMask: number, lowerBound: number): numbe
 function searchFromRandomStarts(pool: Pool, random: Random): SearchResult {
   const lowerBound = getGapLowerBound(pool);
   const result: SearchResult = { gap: Infinity, splits: new Set() };
+  let hitCount = 0;
   for (let startCount = 0; startCount < MAX_START_COUNT; startCount++) {
     const sideMask = improveBySwaps(pool, drawSide(pool, random), lowerBound);
     const gap = Math.abs(getDifference(pool, sideMask));
     recordSplit(result, toSplit(sideMask, pool.ratings.length), gap);
-    if (result.gap === lowerBound && result.splits.size >= SUFFICIENT_SPLIT_COUNT) break;
+    if (gap > lowerBound) continue;
+    hitCount += 1;
+    if (result.splits.size >= SUFFICIENT_SPLIT_COUNT || hitCount >= MAX_HIT_COUNT) break;
   }
   return result;
 }
 
 /**
- * Returns splits of 2 to 30 `players` that have the minimum rating gap, among those whose sides
- * differ by at most one player and, given two or more goalkeepers, each have one.
+ * Returns splits that have the minimum rating gap, among those whose sides differ by at most one
+ * player and, given two or more goalkeepers, each have one. `players` holds 2 to 30 players in
+ * descending order of rating.
  */
 export function findClosestSplits(players: readonly LineupPlayer[], random: Random): Split[] {
   const ratings = players.map(({ rating }) => Math.round(rating / RATING_STEP));

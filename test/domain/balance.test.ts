@@ -133,6 +133,13 @@ describe('balanceTeams', () => {
     expect(toSplitKey(lineup)).toBe(toSplitKey(previous));
   });
 
+  it('stops the random starts early when only one closest split exists', () => {
+    const players = buildPool([...Array(10).fill(5.5), ...Array(11).fill(5)]);
+    const random = jest.fn(createSeededRandom(1));
+    balanceTeams({ players, size: 11, random });
+    expect(random.mock.calls.length / players.length).toBeLessThan(200);
+  });
+
   it('stores only the snapshot fields of each player', () => {
     const [{ teamA }] = balanceRepeatedly(buildPool([5, 5]), 4);
     expect(Object.keys(teamA[0])).toEqual(['id', 'name', 'rating', 'position']);

@@ -29,7 +29,7 @@ function getStatus({ warnings, selectedPlayer }: BoardStatusProps): {
     const suffix = otherWarnings.length > 0 ? ` · ${otherWarnings.length} more to check` : '';
     return { icon: 'alert-circle', colour: 'warning', message: firstWarning.title + suffix };
   }
-  return { icon: 'move', colour: 'textMuted', message: 'Drag or tap a player to move them' };
+  return { icon: 'move', colour: 'textMuted', message: 'Tap a player, or hold and drag' };
 }
 
 /** One line above the buttons: what to do next, or what Save would warn about. */

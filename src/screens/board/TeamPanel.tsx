@@ -1,4 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { layoutStyles, Row } from '@/components/layout';
@@ -9,6 +9,9 @@ import { radii, spacing, useTheme } from '@/theme';
 import { ensureGraphicContrast, mixColours } from '@/theme/contrast';
 
 import { MAX_CELL_FONT_SCALE } from './boardLayout';
+
+/** In a narrower window, "11 of 11" would truncate the team name. */
+const MIN_WIDE_HEADING_WIDTH = 380;
 
 /** A card tinted with the shirt `colour`; without one, the plain card of the bench. */
 export function TeamPanel({ colour, style, ...props }: ViewProps & { colour?: string }) {
@@ -32,6 +35,7 @@ interface TeamHeadingProps {
 }
 
 export function TeamHeading({ team, playerCount, size, isEditable }: TeamHeadingProps) {
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_HEADING_WIDTH;
   const isFull = playerCount === size;
   return (
     <Row fill gap="xs" style={styles.heading}>
@@ -52,7 +56,7 @@ export function TeamHeading({ team, playerCount, size, isEditable }: TeamHeading
         colour={isFull ? 'textMuted' : 'warning'}
         maxFontSizeMultiplier={1.2}
       >
-        {playerCount} of {size}
+        {isNarrow ? `${playerCount}/${size}` : `${playerCount} of ${size}`}
       </Text>
     </Row>
   );

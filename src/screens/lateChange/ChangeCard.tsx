@@ -33,7 +33,7 @@ function SwapSuggestion({ lineup, teams, onChange }: SwapSuggestionProps) {
       <Column fill>
         <Text variant="label">{label}</Text>
         <Text variant="caption" colour="textMuted">
-          Cuts the gap from {getRatingGap(lineup)} to {getRatingGap(swap.lineup)}.
+          Cuts the gap to {getRatingGap(swap.lineup)}.
         </Text>
       </Column>
       <Button
