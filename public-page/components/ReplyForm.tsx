@@ -28,7 +28,7 @@ interface ReplyFormProps {
 
 export function ReplyForm({ defaultValues, onSend, onCancel }: ReplyFormProps) {
   const isOnline = useIsOnline();
-  const { register, handleSubmit, setError, formState } = useForm({
+  const { register, handleSubmit, setError, formState } = useForm<VisitorReply>({
     resolver: zodResolver(visitorReplySchema),
     defaultValues,
   });

@@ -108,13 +108,17 @@
 .lineup,
 .lineup-bench .players {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  /* Two columns, or one when the text is enlarged. */
+  grid-template-columns: repeat(auto-fill, minmax(max(7rem, 40%), 1fr));
   column-gap: var(--space-lg);
 }
 
+.lineup {
+  row-gap: var(--space-md);
+}
+
 .lineup-bench {
-  grid-column: span 2;
-  margin-top: var(--space-md);
+  grid-column: 1 / -1;
 }
 
 .lineup-title {
@@ -131,15 +135,14 @@
 }
 
 .players li {
-  display: flex;
-  align-items: center;
-  gap: 6px;
   padding: var(--space-sm) 0;
   border-top: 1px solid var(--border);
 }
 
 .goalkeeper-badge {
-  flex: none;
+  display: inline-block;
+  margin-left: 6px;
+  vertical-align: 1px;
   padding: 1px 5px;
   border-radius: var(--radius-badge);
   background: var(--warning-tint);

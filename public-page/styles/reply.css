@@ -36,7 +36,7 @@
 .answers,
 .counts {
   display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(auto-fit, minmax(4rem, 1fr));
   gap: var(--space-sm);
 }
 

@@ -1,4 +1,6 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+
+import { create as createFont, type Font } from 'fontkit';
 
 import { mergeRuns, toVisualOrder } from './bidi';
 
@@ -9,7 +11,7 @@ interface FontFile {
 
 function openFont(packageFile: string): FontFile {
   const path = require.resolve(`@expo-google-fonts/${packageFile}.ttf`);
-  return { path, font: openSync(path) as Font };
+  return { path, font: createFont(readFileSync(path)) as Font };
 }
 
 /** Inter covers Latin, Greek and Cyrillic. Each character uses the first font that has it. */
