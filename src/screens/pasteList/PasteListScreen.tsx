@@ -10,21 +10,23 @@ import type { ClipboardService } from '@/services/services';
 import { useApp } from '@/store/appContext';
 
 import { PasteTextForm } from './PasteTextForm';
+import { readClipboardText } from './readClipboardText';
 import { SignupPreview } from './SignupPreview';
 import { useSignupChoices } from './useSignupChoices';
 
 type Step =
   | { kind: 'reading' }
   | { kind: 'editing'; text: string; clipboardMessage?: string }
-  | { kind: 'preview'; text: string };
+  | { kind: 'preview'; text: string; isTyped?: boolean };
 
-const NO_CLIPBOARD_MESSAGE = 'Copy the list in your chat and paste it below, or type the names.';
+const NO_LIST_MESSAGE = 'Copy the list in your chat and paste it below, or type the names.';
 
 async function readClipboardStep(clipboard: ClipboardService): Promise<Step> {
-  // iOS reports a refused paste as an empty clipboard, so a browser's refusal is treated alike.
-  const text = await clipboard.readText().catch(() => '');
-  const clipboardMessage = text.trim() === '' ? NO_CLIPBOARD_MESSAGE : findSignupTextError(text);
-  return clipboardMessage ? { kind: 'editing', text, clipboardMessage } : { kind: 'preview', text };
+  const text = await readClipboardText(clipboard);
+  if (text === '') return { kind: 'editing', text: '', clipboardMessage: NO_LIST_MESSAGE };
+  const error = findSignupTextError(text);
+  if (!error) return { kind: 'preview', text };
+  return { kind: 'editing', text: '', clipboardMessage: `Couldn’t use what you copied. ${error}` };
 }
 
 export function PasteListScreen() {
@@ -46,14 +48,21 @@ export function PasteListScreen() {
         defaultText={step.text}
         clipboardMessage={step.clipboardMessage}
         hasChoices={choices.hasChoices}
-        onSubmit={(text) => setStep({ kind: 'preview', text })}
+        onSubmit={(text) => setStep({ kind: 'preview', text, isTyped: true })}
       />
     );
   }
   const editText = () =>
     setStep({ kind: 'editing', text: step.kind === 'preview' ? step.text : '' });
   if (step.kind === 'preview' && !isAwaitingPlayers) {
-    return <SignupPreview text={step.text} choices={choices} onEditText={editText} />;
+    return (
+      <SignupPreview
+        text={step.text}
+        hasChanges={!!step.isTyped || choices.hasChoices}
+        choices={choices}
+        onEditText={editText}
+      />
+    );
   }
   return (
     <Screen

@@ -8,8 +8,12 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { FormTextField } from '@/components/TextField';
+import { UserFacingError } from '@/domain/errors';
 import { findSignupTextError, pastedTextSchema } from '@/domain/signupText';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useApp } from '@/store/appContext';
+
+import { readClipboardText } from './readClipboardText';
 
 const formSchema = z.object({ text: pastedTextSchema });
 
@@ -29,12 +33,20 @@ export function PasteTextForm({
   hasChoices,
   onSubmit,
 }: PasteTextFormProps) {
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { clipboard } = useApp().services;
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: defaultText },
     mode: 'onChange',
   });
   useUnsavedChangesGuard(formState.isDirty || hasChoices);
+
+  async function pasteFromClipboard() {
+    const text = await readClipboardText(clipboard);
+    if (text === '')
+      throw new UserFacingError('Nothing to paste. Copy the list, and allow pasting.');
+    setValue('text', text, { shouldDirty: true, shouldValidate: true });
+  }
 
   const submitForm = handleSubmit(({ text }) => {
     const message = findSignupTextError(text);
@@ -44,7 +56,20 @@ export function PasteTextForm({
 
   return (
     <Screen
-      header={<StackHeader title="Paste a list" />}
+      header={
+        <StackHeader
+          title="Paste a list"
+          actions={
+            <Button
+              label="Paste"
+              icon="clipboard-outline"
+              variant="plain"
+              size="small"
+              onPress={pasteFromClipboard}
+            />
+          }
+        />
+      }
       footer={<Button label="Find the names" onPress={submitForm} />}
     >
       {!!clipboardMessage && <Notice icon="clipboard-outline" message={clipboardMessage} />}

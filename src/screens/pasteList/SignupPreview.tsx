@@ -63,14 +63,16 @@ function useSignupRows(text: string, squadId: string) {
 
 interface SignupPreviewProps {
   text: string;
+  /** True when leaving would lose typed text, answers or ratings. */
+  hasChanges: boolean;
   choices: SignupChoices;
   onEditText(): void;
 }
 
-export function SignupPreview({ text, choices, onEditText }: SignupPreviewProps) {
+export function SignupPreview({ text, hasChanges, choices, onEditText }: SignupPreviewProps) {
   const app = useApp();
   const goBack = useGoBack();
-  const allowExit = useUnsavedChangesGuard(choices.hasChoices);
+  const allowExit = useUnsavedChangesGuard(hasChanges);
   const squad = useActiveSquad();
   const capacity = useDatabase(selectRemainingPlayerCount);
   const { rows, ignoredTexts } = useSignupRows(text, squad.id);

@@ -5,8 +5,8 @@ import { useApp, useDatabase } from '@/store/appContext';
 import { findNextOccurrence } from '@/store/fixtures';
 import { getPickDetails, updatePickState } from '@/store/pick';
 
-/** Names the match that Balance picks for, unless the fixture card already does. */
-export function PickDetailsNotice({ squadId }: { squadId: string }) {
+/** Names the match that Balance picks for, unless the fixture card or the replies row does. */
+export function PickDetailsNotice({ squadId, draftId }: { squadId: string; draftId?: string }) {
   const { database } = useApp();
   const now = useNow();
   const details = useDatabase(() => getPickDetails(database, squadId, now));
@@ -15,13 +15,13 @@ export function PickDetailsNotice({ squadId }: { squadId: string }) {
     const occurrence = findNextOccurrence(state, squadId, now);
     return occurrence?.fixture.id === details.fixtureId && occurrence.date === details.fixtureDate;
   });
-  if (!details || isNextOccurrence) return null;
+  if (!details || isNextOccurrence || (draftId && details.id === draftId)) return null;
 
   const kickoffLabel = formatRelativeKickoff(details.kickoff ?? now, now);
   return (
     <Notice
       icon="calendar"
-      message={`Picking for: ${[kickoffLabel, details.pitch].filter(Boolean).join(' · ')}`}
+      message={`Picking for: ${kickoffLabel}`}
       onDismiss={() => updatePickState(database, squadId, { details: null })}
     />
   );

@@ -6,6 +6,7 @@ import { ListCardItem } from '@/components/Card';
 import { ChoiceRow } from '@/components/ChoiceRows';
 import { Row } from '@/components/layout';
 import { scrollProps } from '@/components/ScrollArea';
+import { openSheet } from '@/components/sheetStack';
 import { showToast } from '@/components/toast';
 import { searchPlayers } from '@/domain/nameMatching';
 import type { Player } from '@/domain/records';
@@ -14,9 +15,11 @@ import { openNewPlayerSheet } from '@/screens/players/NewPlayerSheet';
 import { getPlayerRowProps } from '@/screens/players/playerRowProps';
 import { useApp, useDatabase } from '@/store/appContext';
 import { selectPickState, setPlayerSelected } from '@/store/pick';
-import { selectSquadPlayers } from '@/store/selectors';
+import { setSquadMembership } from '@/store/players';
+import { selectPlayers, selectSquadPlayers } from '@/store/selectors';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
 
+import { PlayerPickerSheet } from './PlayerPickerSheet';
 import { SelectionCount, SelectionSummary } from './SelectionSummary';
 
 const STICKY_INDICES = [0];
@@ -43,23 +46,39 @@ interface PickListProps {
   query: string;
   /** Scrolls away with the list. */
   header: ReactElement | null;
+  footer: ReactElement | null;
   onSearch?(): void;
 }
 
-export function PickList({ squadId, query, header, onSearch }: PickListProps) {
+export function PickList({ squadId, query, header, footer, onSearch }: PickListProps) {
   const styles = useStyles();
   const { database } = useApp();
   const squadPlayers = useDatabase((state) => selectSquadPlayers(state, squadId));
   const players = searchPlayers(squadPlayers, query);
   const items: PickItem[] = ['summary', ...players, 'addPlayer'];
 
-  async function selectNewPlayer({ id, name }: Player) {
+  async function addToSelection({ id, name }: Player) {
+    await setSquadMembership(database, squadId, [id], true);
     await setPlayerSelected(database, squadId, id, true);
     showToast({ message: `${name} added and ticked` });
   }
 
-  function openNewPlayerForm(name: string) {
-    openNewPlayerSheet(database, { squadId, name, onAdded: selectNewPlayer });
+  /** Offers the pool first when someone outside the squad could be meant. */
+  function openAddPlayerSheet(name: string) {
+    const foundPlayers = searchPlayers(selectPlayers(database.getState()), name);
+    if (foundPlayers.every(({ squadIds }) => squadIds.includes(squadId))) {
+      return openNewPlayerSheet(database, { squadId, name, onAdded: addToSelection });
+    }
+    openSheet((close) => (
+      <PlayerPickerSheet
+        title="Add to this squad"
+        squadId={squadId}
+        excludedIds={squadPlayers.map(({ id }) => id)}
+        defaultQuery={name}
+        onSelect={addToSelection}
+        onClose={close}
+      />
+    ));
   }
 
   function renderItem({ item, index, target }: ListRenderItemInfo<PickItem>) {
@@ -75,7 +94,7 @@ export function PickList({ squadId, query, header, onSearch }: PickListProps) {
     return (
       <ListCardItem index={index - 1} count={items.length - 1}>
         {item === 'addPlayer' ? (
-          <AddPlayerRow query={query} onPress={openNewPlayerForm} />
+          <AddPlayerRow query={query} onPress={openAddPlayerSheet} />
         ) : (
           <PickRow squadId={squadId} player={item} />
         )}
@@ -92,6 +111,7 @@ export function PickList({ squadId, query, header, onSearch }: PickListProps) {
       stickyHeaderIndices={header ? STICKY_INDICES : undefined}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       contentContainerStyle={styles.content}
       renderItem={(info) => <View style={styles.cell}>{renderItem(info)}</View>}
     />

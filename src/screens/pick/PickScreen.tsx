@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/layout';
@@ -8,11 +8,14 @@ import { SearchField } from '@/components/SearchField';
 import { SizePicker } from '@/components/SizePicker';
 import { SquadSelector } from '@/components/SquadSelector';
 import { TabHeader } from '@/components/TabHeader';
+import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
+import { useNow } from '@/hooks/useNow';
 import { NextFixtureCard } from '@/screens/fixtures/NextFixtureCard';
 import { PasteListButton } from '@/screens/pasteList/PasteListButton';
 import { ReminderBanner } from '@/screens/reminders/ReminderBanner';
 import { AskWhoIsInBar } from '@/screens/replies/AskWhoIsInBar';
 import { useApp, useDatabase } from '@/store/appContext';
+import { selectOpenDraft } from '@/store/drafts';
 import { selectPickState, updatePickState } from '@/store/pick';
 import { selectSquadPlayers } from '@/store/selectors';
 import { useActiveSquad } from '@/store/squads';
@@ -27,8 +30,16 @@ import { UnsavedBoardNotice } from './UnsavedBoardNotice';
 const MIN_SEARCHABLE_PLAYER_COUNT = 16;
 /** How far the fixture card reaches into the header. */
 const HEADER_OVERLAP = 32;
+/** In a shorter window, the invitation to ask who is in moves below the tick list. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
-function PickListHeader({ squadId }: { squadId: string }) {
+interface PickListHeaderProps {
+  squadId: string;
+  draftId: string | undefined;
+  hasAskBar: boolean;
+}
+
+function PickListHeader({ squadId, draftId, hasAskBar }: PickListHeaderProps) {
   const styles = useStyles();
   const { database } = useApp();
   const size = useDatabase((state) => selectPickState(state, squadId).size);
@@ -40,8 +51,8 @@ function PickListHeader({ squadId }: { squadId: string }) {
       <Column gap="sm" style={styles.controls}>
         <UnsavedBoardNotice />
         <ReminderBanner />
-        <PickDetailsNotice squadId={squadId} />
-        <AskWhoIsInBar squadId={squadId} />
+        <PickDetailsNotice squadId={squadId} draftId={draftId} />
+        {hasAskBar && <AskWhoIsInBar squadId={squadId} />}
         <SizePicker
           value={size}
           onChange={(nextSize) => updatePickState(database, squadId, { size: nextSize })}
@@ -56,6 +67,17 @@ function SquadPickScreen({ squadId, isSearchable }: { squadId: string; isSearcha
   // Null outside a search. A search hides the other controls to leave room above the keyboard.
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
+  const now = useNow();
+  const draftId = useFocusedDatabase((state) => selectOpenDraft(state, squadId, now)?.id);
+  const isAskBarAbove = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT || !!draftId;
+  const listHeader = (
+    <PickListHeader squadId={squadId} draftId={draftId} hasAskBar={isAskBarAbove} />
+  );
+  const listFooter = (
+    <View style={styles.controls}>
+      <AskWhoIsInBar squadId={squadId} />
+    </View>
+  );
   return (
     <Screen
       isScrollable={false}
@@ -81,7 +103,8 @@ function SquadPickScreen({ squadId, isSearchable }: { squadId: string; isSearcha
         key={String(isSearching)}
         squadId={squadId}
         query={query ?? ''}
-        header={isSearching ? null : <PickListHeader squadId={squadId} />}
+        header={isSearching ? null : listHeader}
+        footer={isSearching || isAskBarAbove ? null : listFooter}
         onSearch={isSearchable && !isSearching ? () => setQuery('') : undefined}
       />
     </Screen>

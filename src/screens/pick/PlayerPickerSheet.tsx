@@ -20,6 +20,7 @@ interface PlayerPickerSheetProps {
   /** Its members are listed first, and a new player joins it. */
   squadId: string;
   excludedIds: readonly string[] | ReadonlySet<string>;
+  defaultQuery?: string;
   /** Runs after the sheet has closed. */
   onSelect(player: Player): unknown;
   onClose(): void;
@@ -30,11 +31,12 @@ export function PlayerPickerSheet({
   title,
   squadId,
   excludedIds,
+  defaultQuery = '',
   onSelect,
   onClose,
 }: PlayerPickerSheetProps) {
   const { database } = useApp();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(defaultQuery);
   const excludedIdSet = new Set(excludedIds);
   const players = searchPlayers(useDatabase(selectPlayers), query).filter(
     ({ id }) => !excludedIdSet.has(id),
@@ -48,7 +50,11 @@ export function PlayerPickerSheet({
 
   return (
     <Sheet title={title} isScrollable={false} onClose={onClose}>
-      <SearchField label="Search or type a new name" onSearch={setQuery} />
+      <SearchField
+        label="Search or type a new name"
+        defaultValue={defaultQuery}
+        onSearch={setQuery}
+      />
       <FlashList
         {...scrollProps}
         data={[...players.filter(isMember), ...players.filter((player) => !isMember(player))]}

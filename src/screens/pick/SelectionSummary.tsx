@@ -16,6 +16,7 @@ export function SelectionCount({ squadId }: { squadId: string }) {
   return (
     <Text
       aria-live="polite"
+      variant="caption"
       colour="textMuted"
       maxFontSizeMultiplier={1.5}
       style={layoutStyles.fill}
