@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { layoutStyles, Row } from '@/components/layout';
 import { Shirt } from '@/components/Shirt';
@@ -36,7 +37,7 @@ interface TeamHeadingProps {
 
 export function TeamHeading({ team, playerCount, size, isEditable }: TeamHeadingProps) {
   const isNarrow = useWindowDimensions().width < MIN_WIDE_HEADING_WIDTH;
-  const isFull = playerCount === size;
+  const countLabel = isNarrow ? `${playerCount}/${size}` : `${playerCount} of ${size}`;
   return (
     <Row fill gap="xs" style={styles.heading}>
       <Shirt colour={team.colour} size={26} />
@@ -51,13 +52,13 @@ export function TeamHeading({ team, playerCount, size, isEditable }: TeamHeading
         </Text>
         {isEditable && <Icon name="chevron-down" size={13} colour="textMuted" />}
       </Row>
-      <Text
-        variant={isFull ? 'caption' : 'captionStrong'}
-        colour={isFull ? 'textMuted' : 'warning'}
-        maxFontSizeMultiplier={1.2}
-      >
-        {isNarrow ? `${playerCount}/${size}` : `${playerCount} of ${size}`}
-      </Text>
+      {playerCount === size ? (
+        <Text variant="caption" maxFontSizeMultiplier={1.2}>
+          {countLabel}
+        </Text>
+      ) : (
+        <Badge label={countLabel} tone="caution" isCompact />
+      )}
     </Row>
   );
 }

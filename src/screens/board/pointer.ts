@@ -5,4 +5,4 @@ export function isMousePrimary(): boolean {
 }
 
 /** On a phone, an active gesture already stops the scroll view. */
-export function useTouchScrollLock(_isLocked: SharedValue<boolean>): void {}
+export const useTouchScrollLock: (isLocked: SharedValue<boolean>) => void = () => {};

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -40,7 +40,7 @@ export function useBoardDrag({ layout, boardTop, onPress, onDrop }: BoardDragOpt
   const { cells, hitAreas } = layout;
   const [sourceIndex, setSourceIndex] = useState(NO_CELL);
   const [targetIndex, setTargetIndex] = useState(NO_CELL);
-  const isPressSuppressedRef = useRef(false);
+  const [isPressSuppressed, setIsPressSuppressed] = useState(false);
 
   const isDragging = useSharedValue(false);
   const start = useSharedValue({ board: ORIGIN, screen: ORIGIN, scrollOffset: 0 });
@@ -73,13 +73,13 @@ export function useBoardDrag({ layout, boardTop, onPress, onDrop }: BoardDragOpt
   );
 
   function beginDrag(index: number) {
-    isPressSuppressedRef.current = true;
+    setIsPressSuppressed(true);
     playImpactHaptic();
     setSourceIndex(index);
   }
 
   function endDrag(startIndex: number, endIndex: number) {
-    setTimeout(() => (isPressSuppressedRef.current = false), CLICK_SUPPRESSION_MS);
+    setTimeout(() => setIsPressSuppressed(false), CLICK_SUPPRESSION_MS);
     setSourceIndex(NO_CELL);
     const [source, target] = [cells[startIndex], cells[endIndex]];
     if (!source || !target) return;
@@ -137,7 +137,7 @@ export function useBoardDrag({ layout, boardTop, onPress, onDrop }: BoardDragOpt
     displacement,
     source,
     target: source && hoveredCell?.group !== source.group ? hoveredCell : undefined,
-    pressCell: (cell: Cell) => (isPressSuppressedRef.current ? undefined : onPress(cell)),
+    pressCell: (cell: Cell) => (isPressSuppressed ? undefined : onPress(cell)),
   };
 }
 

@@ -7,15 +7,13 @@ import { findClosingSwap } from '@/domain/lateChange';
 import { getRatingGap, listLineupPlayers } from '@/domain/lineup';
 import { getShortNames } from '@/domain/names';
 import type { Lineup } from '@/domain/records';
-import type { MatchTeams } from '@/domain/teamStyles';
 
 interface SwapSuggestionProps {
   lineup: Lineup;
-  teams: MatchTeams;
   onChange(lineup: Lineup): void;
 }
 
-function SwapSuggestion({ lineup, teams, onChange }: SwapSuggestionProps) {
+function SwapSuggestion({ lineup, onChange }: SwapSuggestionProps) {
   const swap = findClosingSwap(lineup);
   if (!swap?.swappedPlayer) {
     return (

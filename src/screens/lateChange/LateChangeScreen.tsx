@@ -137,7 +137,7 @@ function LateChange({ storedMatch, navigation }: LateChangeProps) {
     >
       <ScrollArea ref={scrollRef} contentContainerStyle={styles.content}>
         {changes.length > 0 ? (
-          <ChangeCard changes={changes} lineup={lineup} teams={teams} onChange={changeLineup} />
+          <ChangeCard changes={changes} lineup={lineup} onChange={changeLineup} />
         ) : (
           <DropOutNotice match={match} />
         )}
