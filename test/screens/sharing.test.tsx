@@ -165,6 +165,7 @@ describe('email screen', () => {
     await sendTo('dev@example.com sam@example.con');
     expect(screen.getByText(/refused sam@example\.con/)).toBeOnTheScreen();
 
+    await press('OK');
     await sendTo('sam@example.com');
 
     expect(functions.sendTeamSheet.mock.lastCall[0].recipients).toEqual(['sam@example.com']);
@@ -178,6 +179,7 @@ describe('email screen', () => {
     });
 
     await sendTo('dev@example.com sam@example.con');
+    await press('OK');
     await sendTo('sam@example.com');
 
     expect(server.getDocument('squads', SQUAD_ID).emailRecipients).toEqual([
@@ -195,7 +197,17 @@ describe('email screen', () => {
     await sendTo('dev@example.com');
 
     expect(screen.getByText('Refused dev@example.com.')).toBeOnTheScreen();
+    await press('OK');
     expect(screen.getByRole('button', { name: 'Remove dev@example.com' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a guest', { tier: undefined }, 'Sign in to send email'],
+    ['a draft', { records: buildMatchNight({ status: 'draft' }) }, 'No teams yet'],
+  ])('the form is replaced for %s', async (_, options, expectedTitle) => {
+    await renderRoute('EmailTeamSheet', options);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
   test('an unverified account cannot send', async () => {

@@ -30,7 +30,7 @@ export function UnresolvedRepliesSheet({ draft, onClose }: { draft: Match; onClo
       title={`${tickedCount} ticked`}
       subtitle={
         unresolvedIds.length > 0
-          ? `Say who sent ${formatCount(unresolvedIds.length, 'more reply', 'more replies')}, to tick them too.`
+          ? `${formatCount(unresolvedIds.length, 'reply needs', 'replies need')} a look first.`
           : 'That’s everyone who replied In.'
       }
       onClose={onClose}

@@ -59,7 +59,7 @@ export function useAskWhoIsIn(squadId: string) {
     const occurrence = findNextOccurrence(database.getState(), squadId, now);
     if (!occurrence || hasTeams(occurrence.match)) return chooseKickoff();
     const { pitch, size } = occurrence.fixture;
-    openActionMenu('Ask who’s in for', [
+    openActionMenu('Which game?', [
       {
         label: formatRelativeKickoff(occurrence.kickoff, now),
         description: pitch || undefined,

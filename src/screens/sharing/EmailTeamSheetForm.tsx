@@ -9,6 +9,8 @@ import { Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { openSheet } from '@/components/sheetStack';
 import { Shirt } from '@/components/Shirt';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
@@ -31,6 +33,15 @@ import { AttachmentFormatPicker } from './AttachmentFormatPicker';
 import { addTypedRecipients, RecipientFields } from './RecipientFields';
 
 export const EMAIL_SCREEN_TITLE = 'Email team sheet';
+
+/** A sheet and not a toast, because `message` can list every address. */
+function showFailure(title: string, message: string) {
+  openSheet((close) => (
+    <Sheet title={title} onClose={close} footer={<Button label="OK" onPress={close} />}>
+      <Notice icon="alert-circle" tone="danger" message={message} />
+    </Sheet>
+  ));
+}
 
 function MatchSummary({ match }: { match: Match }) {
   const { teamA, teamB } = useTeams(match);
@@ -57,7 +68,6 @@ export function EmailTeamSheetForm({ match }: { match: Match }) {
   const isVerified = useSession((state) => !!state.account?.emailVerified);
   const format = useDatabase(attachmentFormatPreference.selectValue);
   const squad = useDatabase((state) => state.squads.get(match.squadId));
-  const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
   const [deliveredRecipients, setDeliveredRecipients] = useState<string[]>([]);
   const form = useForm({
     resolver: zodResolver(recipientFormSchema),
@@ -75,26 +85,24 @@ export function EmailTeamSheetForm({ match }: { match: Match }) {
         recipients,
         deliveredRecipients,
       });
-      const sentMessage = `Sent to ${formatCount(accepted.length, 'person', 'people')}`;
       if (rejected.length === 0) {
-        showToast({ message: sentMessage });
+        showToast({ message: `Sent to ${formatCount(accepted.length, 'person', 'people')}` });
         allowExit();
         return goBack();
       }
       // Only the refused addresses stay, so that a second attempt sends nobody a duplicate.
       form.reset({ recipients: [], text: rejected.join('\n') });
       setDeliveredRecipients([...deliveredRecipients, ...accepted]);
-      setFailure({
-        title: `${sentMessage}, but not to ${rejected.length}`,
-        message: `The mail server refused ${formatList(rejected)}. Check the spelling and send again.`,
-      });
+      showFailure(
+        `Sent to ${accepted.length} of ${recipients.length} people`,
+        `The mail server refused ${formatList(rejected)}. Check the spelling and send again.`,
+      );
     } catch (error) {
-      setFailure({ title: 'Not sent', message: getErrorMessage(error) });
+      showFailure('Couldn’t send the email', getErrorMessage(error));
     }
   }
 
   function submitForm() {
-    setFailure(null);
     addTypedRecipients(form);
     return form.handleSubmit(sendEmail)();
   }
@@ -103,22 +111,12 @@ export function EmailTeamSheetForm({ match }: { match: Match }) {
     <Screen
       header={<StackHeader title={EMAIL_SCREEN_TITLE} />}
       footer={
-        <>
-          {failure && (
-            <Notice
-              icon="alert-circle"
-              tone="danger"
-              {...failure}
-              onDismiss={() => setFailure(null)}
-            />
-          )}
-          <Button
-            label={isOnline ? 'Send email' : 'Needs connection'}
-            icon={isOnline ? 'paper-plane-outline' : 'cloud-offline-outline'}
-            disabled={!isOnline || !isVerified}
-            onPress={submitForm}
-          />
-        </>
+        <Button
+          label={isOnline ? 'Send email' : 'Needs connection'}
+          icon={isOnline ? 'paper-plane-outline' : 'cloud-offline-outline'}
+          disabled={!isOnline || !isVerified}
+          onPress={submitForm}
+        />
       }
     >
       {!isVerified && <VerifyEmailNotice />}

@@ -1,14 +1,15 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
-import { GradientPanel } from '@/components/GradientPanel';
 import { Column, layoutStyles, Row } from '@/components/layout';
 import { PitchView } from '@/components/PitchView';
 import { Shirt } from '@/components/Shirt';
 import { Text, type TextProps } from '@/components/Text';
 import { formatDate, formatTime } from '@/domain/dates';
+import { computePitchLayout } from '@/domain/formation';
 import type { SheetPlayer, SheetTeam, TeamSheet } from '@/domain/teamSheet';
 import { useNow } from '@/hooks/useNow';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 /** The picture is the same whatever the sender's text size. */
 function ImageText(props: TextProps) {
@@ -49,8 +50,11 @@ const STATUS_LABELS: Record<TeamSheet['status'], string> = {
 export function TeamSheetImage({ sheet }: { sheet: TeamSheet }) {
   const { kickoff, pitch, status, scoreA, scoreB, teamA, teamB, bench } = sheet;
   const now = useNow();
+  const { gradients } = useTheme();
+  // Under an upright pitch, the full names would make the picture too tall for a chat.
+  const showsFullNames = computePitchLayout(sheet).orientation === 'landscape';
   return (
-    <GradientPanel gradient="scoreboard" style={styles.image}>
+    <LinearGradient colors={gradients.scoreboard} style={styles.image}>
       <Column>
         <ImageText variant="strong">{formatDate(kickoff, now)}</ImageText>
         {!!pitch && (
@@ -72,10 +76,12 @@ export function TeamSheetImage({ sheet }: { sheet: TeamSheet }) {
         <TeamHeading team={teamB} />
       </Row>
       <PitchView sheet={sheet} />
-      <Row gap="md" style={styles.topAligned}>
-        <NameList players={teamA.players} align="left" />
-        <NameList players={teamB.players} align="right" />
-      </Row>
+      {showsFullNames && (
+        <Row gap="md" style={styles.topAligned}>
+          <NameList players={teamA.players} align="left" />
+          <NameList players={teamB.players} align="right" />
+        </Row>
+      )}
       {bench.length > 0 && (
         <ImageText variant="caption" colour="onFillMuted">
           {`Bench: ${bench.map(({ name }) => name).join(', ')}`}
@@ -87,12 +93,12 @@ export function TeamSheetImage({ sheet }: { sheet: TeamSheet }) {
           Evensides
         </ImageText>
       </ImageText>
-    </GradientPanel>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { gap: spacing.md, padding: spacing.lg, borderRadius: 0 },
+  image: { gap: spacing.md, padding: spacing.lg },
   topAligned: { alignItems: 'flex-start' },
   teamName: { alignSelf: 'stretch' },
   status: { letterSpacing: 1 },
