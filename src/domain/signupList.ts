@@ -19,6 +19,7 @@ export interface SignupEntry {
 const ITEM_SEPARATOR = /(\([^()]{0,160}\))|[,;/|&•，、،；]| and |\+(?= ?\p{L})/gu;
 const LABELLED_LINE = /^(.{1,40}?)(?::(?!\/\/)| [-–—] )(.*)$/;
 const PLACE_LABEL = /venue|where|location|address|pitch/i;
+const DETAIL_EMOJI = /^[*_ ]{0,3}[📍🏟📅🗓📆⏰💷💶💵]/u;
 const BULLET = /^[-–—•·>]/;
 const LETTER = /\p{L}/u;
 
@@ -61,6 +62,7 @@ function parseHeading(text: string): Attributes | undefined {
 
 /** Reads "Reserves", "Reserves: Hugo, Ana", "Thursday: Ana, Ben", or names. */
 function parseUnnumberedLine(text: string): ParsedLine {
+  if (DETAIL_EMOJI.test(text)) return UNPARSED_LINE;
   const heading = LETTER.test(text) ? parseHeading(text) : undefined;
   if (heading) return { ...UNPARSED_LINE, heading };
   const [, label, rest = ''] = LABELLED_LINE.exec(text) ?? [];

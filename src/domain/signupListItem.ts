@@ -11,7 +11,7 @@ import { normalizeText } from './text';
 
 /** Longer text is never a name with notes. The limit also bounds the cost of every pattern. */
 export const MAX_ITEM_LENGTH = 160;
-const MAX_NAME_WORD_COUNT = 5;
+const MAX_UNNUMBERED_WORD_COUNT = 5;
 
 const GUESTS = /(['’]s )?(?:\+ ?|\bplus )([1-9]|one)(?![\d\p{L}])/iu;
 const BRACKETED_NOTE = /[([{（]([^)\]}）]*)[)\]}）]?/g;
@@ -63,11 +63,11 @@ function isName(text: string, isNumbered: boolean): boolean {
   const words = text.split(' ');
   const isWellFormed =
     /^\p{L}/u.test(text) &&
-    words.length <= MAX_NAME_WORD_COUNT &&
     !words.some(isSentenceWord) &&
     !DATE_OR_TIME.test(text) &&
     playerNameSchema.safeParse(text).success;
-  return isWellFormed && (isNumbered || !(hasDetailWord(text) || /\d.* /.test(text)));
+  if (!isWellFormed || isNumbered) return isWellFormed;
+  return words.length <= MAX_UNNUMBERED_WORD_COUNT && !hasDetailWord(text) && !/\d.* /.test(text);
 }
 
 /** Reads one name with its notes and marks. Returns null for any other text. */

@@ -60,7 +60,7 @@ const SENTENCE_WORDS = new Set(
   `please pls pay bring bringing brings add need needs needed let remember dont if the a is are be
   at by for from with of in it its we our your my me this that who whos anyone everyone else more
   hi hey hello thanks thank cheers ok okay sorry see same all no not only just free empty spare
-  vacant open space spaces spot spots slot tbd etc note nb`.split(/\s+/),
+  vacant open space spaces spot spots slot tbd etc note nb vs versus thats good full`.split(/\s+/),
 );
 /** Words that are a name when capitalised and a verb otherwise. */
 const LOWER_CASE_VERBS = new Set(['will', 'may', 'might', 'can', 'has', 'was', 'but']);
@@ -114,10 +114,11 @@ export function hasAttributes({ status, isGoalkeeper }: Attributes): boolean {
   return status !== undefined || !!isGoalkeeper;
 }
 
-/** A single capital is an initial, so the "A" of "Tariq A" is no sentence word. */
+/** A capital marks a name after the first word: "Tariq A", "Nguyen Thi My". */
 export function isSentenceWord(word: string, index: number): boolean {
   if (index > 0 && LOWER_CASE_VERBS.has(word)) return true;
-  return !/^\p{Lu}\.?$/u.test(word) && SENTENCE_WORDS.has(splitWords(word).join(''));
+  const namePattern = index > 0 ? /^\p{Lu}\p{Ll}*\.?$/u : /^\p{Lu}\.?$/u;
+  return !namePattern.test(word) && SENTENCE_WORDS.has(splitWords(word).join(''));
 }
 
 export function hasDetailWord(text: string): boolean {

@@ -68,6 +68,7 @@ testCases('numbering', [
 ]);
 
 testCases('titles and footers', [
+  ['📍 Hackney Marshes\nAna\nvs\nBen\nThat’s us full', 'Ana; Ben'],
   ['5-a-side\n14 Jan\n8pm\n19:30\n3G\n7v7\nAna\nBen', 'Ana; Ben'],
   ['Thu 14th Jan\nVenue: Riverside, London\n£5 each\nAna\nBen\n2 more needed', 'Ana; Ben'],
   ['Hi all, who’s in?\nAna\nBen\nCheers, Dave', 'Ana; Ben'],
@@ -78,6 +79,10 @@ testCases('titles and footers', [
 ]);
 
 testCases('names', [
+  [
+    '1. Nguyen Thi My\n2. José María de la Cruz Pérez',
+    'Nguyen Thi My; José María de la Cruz Pérez',
+  ],
   ['Max\nOwen Price\nKo Itakura\nMax 14\nPrice: £5', 'Max; Owen Price; Ko Itakura'],
   ['1. Tom’s mate\n2. Guest', 'Tom’s mate; Guest'],
   ['Will\nMay\nJi-sung Park\nVirgil van Dijk', 'Will; May; Ji-sung Park; Virgil van Dijk'],

@@ -31,6 +31,18 @@ describe('Players', () => {
     expect(listRows()).toEqual([screen.getByRole('button', { name: /Zoë Baker/ })]);
   });
 
+  test('an empty pool offers the editor', async () => {
+    await renderApp({ route: 'Players' });
+    await press('Add a player');
+    expect(getRouteName()).toBe('PlayerEditor');
+  });
+
+  test('a search without results shows the empty state', async () => {
+    await renderPool();
+    await enterText('Search players', 'xavier');
+    expect(screen.getByText('Nobody by that name')).toBeOnTheScreen();
+  });
+
   test('sorting by rating lists the highest-rated player first', async () => {
     await renderPool();
     await press('Rating', 'radio');

@@ -6,13 +6,13 @@ import * as z from 'zod';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
 import { FormTextField } from '@/components/TextField';
 import { UserFacingError } from '@/domain/errors';
 import { findSignupTextError, pastedTextSchema } from '@/domain/signupText';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useApp } from '@/store/appContext';
 
+import { PasteListHeader } from './PasteListHeader';
 import { readClipboardText } from './readClipboardText';
 
 const formSchema = z.object({ text: pastedTextSchema });
@@ -57,17 +57,9 @@ export function PasteTextForm({
   return (
     <Screen
       header={
-        <StackHeader
+        <PasteListHeader
           title="Paste a list"
-          actions={
-            <Button
-              label="Paste"
-              icon="clipboard-outline"
-              variant="plain"
-              size="small"
-              onPress={pasteFromClipboard}
-            />
-          }
+          action={{ label: 'Paste', icon: 'clipboard-outline', onPress: pasteFromClipboard }}
         />
       }
       footer={<Button label="Find the names" onPress={submitForm} />}

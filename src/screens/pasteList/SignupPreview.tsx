@@ -8,7 +8,6 @@ import { Column } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { promptUpgrade } from '@/components/prompts';
 import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
 import { showToast } from '@/components/toast';
 import { DEFAULT_RATING, FREE_PLAYER_LIMIT } from '@/domain/limits';
 import { parseSignupList } from '@/domain/signupList';
@@ -28,12 +27,13 @@ import { selectPlayers } from '@/store/selectors';
 import { applySignupList } from '@/store/signupActions';
 import { useActiveSquad } from '@/store/squads';
 
+import { PasteListHeader } from './PasteListHeader';
 import { SignupPreviewList } from './SignupPreviewList';
 import { SignupRowView } from './SignupRowView';
 import { SignupSummary } from './SignupSummary';
 import type { SignupChoices } from './useSignupChoices';
 
-function PlayerLimitNotice({ capacity }: { capacity: number }) {
+function CapacityNotice({ capacity }: { capacity: number }) {
   const navigation = useNavigation();
   const advice =
     capacity > 0 ? 'Untick one to choose another.' : 'Delete someone who no longer plays.';
@@ -120,9 +120,9 @@ export function SignupPreview({ text, hasChanges, choices, onEditText }: SignupP
     <Screen
       isScrollable={false}
       header={
-        <StackHeader
+        <PasteListHeader
           title="Check the list"
-          actions={<Button label="Edit text" variant="plain" size="small" onPress={onEditText} />}
+          action={{ label: 'Edit text', onPress: onEditText }}
         />
       }
       footer={
@@ -139,7 +139,7 @@ export function SignupPreview({ text, hasChanges, choices, onEditText }: SignupP
         header={
           <Column gap="md">
             <SignupSummary squadName={squad.name} plan={plan} />
-            {plan.overflowCount > 0 && <PlayerLimitNotice capacity={capacity} />}
+            {plan.overflowCount > 0 && <CapacityNotice capacity={capacity} />}
             {unlistedIds.length > 0 && (
               <ListCard>
                 <SwitchRow

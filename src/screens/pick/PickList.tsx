@@ -83,9 +83,11 @@ export function PickList({ squadId, query, header, footer, onSearch }: PickListP
 
   function renderItem({ item, index, target }: ListRenderItemInfo<PickItem>) {
     // The sticky header is a second copy of its item, so it has no controls and is not announced.
-    if (target === 'StickyHeader') {
+    const isStickyCopy = target === 'StickyHeader';
+    // Select all and Clear would also change players that a search has hidden.
+    if (isStickyCopy || (item === 'summary' && query !== '')) {
       return (
-        <Row aria-hidden style={styles.stickyCount}>
+        <Row aria-hidden={isStickyCopy} style={styles.count}>
           <SelectionCount squadId={squadId} />
         </Row>
       );
@@ -120,7 +122,7 @@ export function PickList({ squadId, query, header, footer, onSearch }: PickListP
 
 const useStyles = createThemedStyles(({ colours }) => ({
   content: { paddingBottom: spacing.sm },
-  stickyCount: { minHeight: MIN_TOUCH_SIZE },
+  count: { minHeight: MIN_TOUCH_SIZE },
   // Opaque, because the list scrolls over the bottom edge of the header.
   cell: { paddingHorizontal: spacing.lg, backgroundColor: colours.background },
 }));

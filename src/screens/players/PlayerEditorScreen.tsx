@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card, ListCard } from '@/components/Card';
+import { ListCard } from '@/components/Card';
 import { Column, layoutStyles, Row } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
@@ -33,12 +33,12 @@ import { PlayerFormFields } from './PlayerFormFields';
 import { getPlayerRowProps } from './playerRowProps';
 import { SquadsField } from './SquadsField';
 
-function PlayerFormCard({ form, player }: { form: PlayerForm; player?: Player }) {
+function EditorFields({ form, player }: { form: PlayerForm; player?: Player }) {
   return (
-    <Card style={styles.card}>
+    <Column gap="xl" style={styles.fields}>
       <PlayerFormFields form={form} editedPlayer={player} />
       <SquadsField form={form} />
-    </Card>
+    </Column>
   );
 }
 
@@ -85,7 +85,7 @@ function NewPlayerEditor() {
         </Row>
       }
     >
-      <PlayerFormCard form={form} />
+      <EditorFields form={form} />
     </Screen>
   );
 }
@@ -115,7 +115,7 @@ function ExistingPlayerEditor({ player }: { player: Player }) {
       header={<StackHeader title="Edit player" />}
       footer={<Button label="Save" onPress={form.handleSubmit(savePlayer)} />}
     >
-      <PlayerFormCard form={form} player={player} />
+      <EditorFields form={form} player={player} />
       <DeletePlayerButton player={player} onConfirm={allowExit} />
     </Screen>
   );
@@ -155,4 +155,7 @@ export function PlayerEditorScreen({ route, navigation }: ScreenProps<'PlayerEdi
   return <ExistingPlayerEditor key={player.id} player={player} />;
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.xl }, saveButton: { minWidth: 88 } });
+const styles = StyleSheet.create({
+  fields: { paddingBottom: spacing.sm },
+  saveButton: { minWidth: 88 },
+});
