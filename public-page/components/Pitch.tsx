@@ -2,8 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { computePitchLayout, MARKER_HEIGHT } from '@/domain/formation';
 import type { TeamSheet } from '@/domain/teamSheet';
-import { lightColours } from '@/theme/palette';
-import { getPitchMarkings } from '@/theme/pitchMarkings';
+import { getGoalkeeperColour, getPitchMarkings } from '@/theme/pitchMarkings';
 
 import { Shirt } from './Shirt';
 
@@ -25,6 +24,7 @@ function useElementWidth() {
 export function Pitch({ sheet }: { sheet: TeamSheet }) {
   const [elementWidth, observeElement] = useElementWidth();
   const { orientation, height, markers } = computePitchLayout(sheet);
+  const goalkeeperColour = getGoalkeeperColour([sheet.teamA.colour, sheet.teamB.colour]);
   const scale = Math.min(Math.max(1, elementWidth / BASE_WIDTH), MAX_SCALES[orientation]);
   const width = elementWidth / scale;
 
@@ -53,7 +53,7 @@ export function Pitch({ sheet }: { sheet: TeamSheet }) {
           }}
         >
           <Shirt
-            colour={marker.isGoalkeeper ? lightColours.goalkeeper : sheet[marker.side].colour}
+            colour={marker.isGoalkeeper ? goalkeeperColour : sheet[marker.side].colour}
             label={marker.initials}
           />
           <p dir="auto">{marker.label}</p>

@@ -210,3 +210,15 @@ test('11 a side with the longest names fits 320 points at 200% text size', async
 
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });
+
+test('a server error offers a retry', async ({ app, page }) => {
+  await page.route('**/api/getPublicMatch*', (route) => route.fulfill({ status: 500 }), {
+    times: 1,
+  });
+  await openSharedMatch(page);
+  await expect(getHeading(page, 'We couldn’t load this match')).toBeVisible();
+
+  await app.tap('Try again');
+
+  await expect(getHeading(page, 'Are you playing?')).toBeVisible();
+});

@@ -3,7 +3,7 @@ import type { TeamSheet } from '@/domain/teamSheet';
 import { SHIRT_OUTLINE_PATH, SHIRT_SHADE_PATH } from '@/theme/artwork';
 import { getReadableColour, mixColours } from '@/theme/contrast';
 import { lightColours } from '@/theme/palette';
-import { getPitchMarkings } from '@/theme/pitchMarkings';
+import { getGoalkeeperColour, getPitchMarkings } from '@/theme/pitchMarkings';
 
 import { drawText } from './pdfText';
 
@@ -62,13 +62,14 @@ function truncateLabel(label: string): string {
 export function drawPitch(document: PDFKit.PDFDocument, sheet: TeamSheet, box: Box): void {
   drawTurf(document, box);
   const { orientation, markers } = computePitchLayout(sheet);
+  const goalkeeperColour = getGoalkeeperColour([sheet.teamA.colour, sheet.teamB.colour]);
   const isTransposed = orientation === 'portrait';
   const columnCount = new Set(markers.map(({ y }) => y)).size;
 
   for (const marker of markers) {
     const x = box.x + box.width * (isTransposed ? marker.y : marker.x);
     const y = box.y + box.height * (isTransposed ? marker.x : marker.y);
-    const colour = marker.isGoalkeeper ? lightColours.goalkeeper : sheet[marker.side].colour;
+    const colour = marker.isGoalkeeper ? goalkeeperColour : sheet[marker.side].colour;
     drawShirt(document, colour, x, y - 20, MARKER_SHIRT_SIZE);
     drawText(document, marker.initials, x, y - 1.5, {
       font: 'condensed',

@@ -61,9 +61,5 @@ export const scenes: Scenes = {
     await openWithResponse(page, (route) => route.abort('internetdisconnected'));
     await page.getByText('You’re offline').waitFor();
   },
-  'server-error': async ({ page }) => {
-    await openWithResponse(page, (route) => route.fulfill({ status: 500 }));
-    await page.getByText('We couldn’t load this match').waitFor();
-  },
   'not-shared': ({ page }) => openPublicPage(page, `${HOSTING_URL}/m/Unknown000`),
 };
