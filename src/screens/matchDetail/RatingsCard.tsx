@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, GoalkeeperBadge } from '@/components/Badge';
 import { Card, Divider } from '@/components/Card';
 import { Column, layoutStyles, Row } from '@/components/layout';
-import { SectionHeader } from '@/components/Section';
 import { Shirt } from '@/components/Shirt';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -51,14 +50,12 @@ export function RatingsCard({ lineup, teams }: { lineup: Lineup; teams: MatchTea
   const isLevel = getRatingGap(lineup) === 0;
   return (
     <Card style={styles.card}>
-      <SectionHeader
-        title="Ratings that day"
-        action={
-          <View style={styles.gap}>
-            <Badge label={formatGapLabel(lineup, teams)} tone={isLevel ? 'accent' : 'neutral'} />
-          </View>
-        }
-      />
+      <Row wrap style={layoutStyles.spread}>
+        <Text role="heading" variant="strong">
+          Ratings that day
+        </Text>
+        <Badge label={formatGapLabel(lineup, teams)} tone={isLevel ? 'accent' : 'neutral'} />
+      </Row>
       <Row gap="lg" style={styles.columns}>
         {SIDES.map((side) => (
           <Column key={side} fill>
@@ -88,7 +85,6 @@ export function RatingsCard({ lineup, teams }: { lineup: Lineup; teams: MatchTea
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
-  gap: { maxWidth: '48%' },
   columns: { alignItems: 'flex-start' },
   team: { paddingBottom: spacing.sm },
   player: {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
@@ -16,6 +16,7 @@ import { spacing } from '@/theme';
 import type { HistoryFilters } from './useHistory';
 
 const ALL_SQUADS_LABEL = 'All squads';
+const MAX_SQUAD_CHIP_FRACTION = 0.43;
 
 function listSquadOptions(database: LocalDatabase) {
   const state = database.getState();
@@ -56,6 +57,7 @@ export function FilterBar({
   onSearch,
 }: FilterBarProps) {
   const { database } = useApp();
+  const { width } = useWindowDimensions();
   const activeSquad = useActiveSquad();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const squadLabel = filters.squadId === undefined ? ALL_SQUADS_LABEL : activeSquad.name;
@@ -89,7 +91,7 @@ export function FilterBar({
             trailingIcon="chevron-down"
             isSelected
             onPress={openSquadMenu}
-            style={styles.chip}
+            style={[styles.chip, { maxWidth: width * MAX_SQUAD_CHIP_FRACTION }]}
           />
           <Chip
             role="checkbox"
@@ -114,5 +116,5 @@ export function FilterBar({
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
   chips: { gap: 6 },
-  chip: { maxWidth: 200, paddingHorizontal: spacing.md },
+  chip: { paddingHorizontal: spacing.md },
 });
