@@ -58,7 +58,8 @@ export function filterRecentMatches(matches: Iterable<Match>, now: number): Matc
   );
 }
 
-export function hasTeams(match: Match | undefined): match is Match {
+/** A draft only collects replies, so its week is still to be picked. */
+export function isPicked(match: Match | undefined): match is Match {
   return match !== undefined && match.status !== 'draft';
 }
 
@@ -67,8 +68,9 @@ export function isSkipped({ fixture, date, match }: Occurrence): boolean {
   return !match && fixture.skippedDates.includes(date);
 }
 
-/** False once the occurrence is skipped, called off or played. */
-export function isPending(occurrence: Occurrence): boolean {
+/** False once the occurrence has ended, or is skipped, called off or played. */
+function isUpcoming(occurrence: Occurrence, now: number): boolean {
+  if (hasEnded(occurrence, now)) return false;
   const status = occurrence.match?.status;
   return !isSkipped(occurrence) && status !== 'cancelled' && status !== 'played';
 }
@@ -98,29 +100,35 @@ export function getOccurrence(
   return { fixture, date, kickoff: match?.kickoff ?? kickoff, match };
 }
 
-/** Lists the weeks from the previous one until `pendingCount` of them are still to be played. */
+/** Lists the weeks from the previous one until `upcomingCount` of them are still to be played. */
 export function listOccurrences(
   fixture: Fixture,
   schedule: Omit<Schedule, 'fixtures'>,
-  pendingCount: number,
+  upcomingCount: number,
 ): Occurrence[] {
   const startDate = getRecentBounds(schedule.now).fixtureDate;
   let date = addDays(startDate, (fixture.weekday - new Date(startDate).getUTCDay() + 7) % 7);
   const occurrences: Occurrence[] = [];
-  for (let count = 0; count < pendingCount; date = addDays(date, 7)) {
+  for (let count = 0; count < upcomingCount; date = addDays(date, 7)) {
     const occurrence = getOccurrence(fixture, date, schedule);
     occurrences.push(occurrence);
-    if (isPending(occurrence) && !hasEnded(occurrence, schedule.now)) count += 1;
+    // A match that is postponed beyond the following week must not end the list before that week.
+    const nextKickoff = schedule.toTimestamp(
+      addDays(date, 7),
+      fixture.kickoffTime,
+      fixture.timeZone,
+    );
+    if (isUpcoming(occurrence, schedule.now) && occurrence.kickoff < nextKickoff) count += 1;
   }
   return occurrences;
 }
 
 /** Returns the earliest occurrence that is still to be played, or is in progress. */
 export function findEarliestOccurrence(schedule: Schedule): Occurrence | null {
-  // Two weeks, because a postponed match can follow the occurrence after it.
+  // Two weeks, because the match of the second can have been brought forward.
   const [earliest] = schedule.fixtures
     .flatMap((fixture) => listOccurrences(fixture, schedule, 2))
-    .filter((occurrence) => isPending(occurrence) && !hasEnded(occurrence, schedule.now))
+    .filter((occurrence) => isUpcoming(occurrence, schedule.now))
     .sort((first, second) => first.kickoff - second.kickoff);
   return earliest ?? null;
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from './dates';
 import {
-  hasTeams,
+  isPicked,
   isSkipped,
   listOccurrences,
   MATCH_DURATION_MS,
@@ -53,7 +53,7 @@ function createJobPair(target: JobTarget, fixture: Fixture | undefined): Reminde
 function toMatchTarget(match: Match): JobTarget {
   const { id, squadId, fixtureId, fixtureDate, kickoff, timeZone, pitch, updatedAt } = match;
   const fields = { squadId, fixtureId, fixtureDate, kickoff, timeZone, pitch, updatedAt };
-  return { ...fields, matchId: id, hasTeams: hasTeams(match) };
+  return { ...fields, matchId: id, hasTeams: isPicked(match) };
 }
 
 function toOccurrenceTarget({ fixture, date, kickoff }: Occurrence): JobTarget {

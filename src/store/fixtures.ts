@@ -3,7 +3,7 @@ import {
   filterRecentMatches,
   findEarliestOccurrence,
   getOccurrence,
-  hasTeams,
+  isPicked,
   type Occurrence,
   type Schedule,
 } from '@/domain/fixtures';
@@ -48,7 +48,7 @@ export function findUnpickedOccurrenceToday(
   now: number,
 ): Occurrence | null {
   const occurrence = findNextOccurrence(records, squadId, now);
-  if (!occurrence || hasTeams(occurrence.match)) return null;
+  if (!occurrence || isPicked(occurrence.match)) return null;
   return toCalendarDate(occurrence.kickoff) <= toCalendarDate(now) ? occurrence : null;
 }
 

@@ -68,6 +68,12 @@ describe('computeReminderJobs', () => {
     expect(formatJobs({ fixtures: [], matches: [buildFixtureMatch()] })).toEqual(TONIGHT_JOBS);
   });
 
+  test('includes this week when the previous match is postponed beyond it', () => {
+    const kickoff = parseLocalTime('2027-01-16 11:00');
+    const matches = [buildFixtureMatch({ fixtureDate: '2027-01-07', kickoff })];
+    expect(formatJobs({ matches }).slice(0, 2)).toEqual(TONIGHT_JOBS);
+  });
+
   test('gives a moved kick-off new job ids', () => {
     const match = buildFixtureMatch();
     const [original] = computeJobs({ matches: [match] });

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -40,11 +41,23 @@ async function enableEmail() {
   await advanceTime(100);
 }
 
+async function selectKickoffTime(time) {
+  const date = new Date(`2027-01-14T${time}`);
+  if (Platform.OS === 'ios') {
+    return fireEvent(screen.getByLabelText('Kick-off'), 'valueChange', {}, date);
+  }
+  jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementationOnce(({ onValueChange }) => onValueChange({}, date));
+  await press(/^Kick-off/);
+}
+
 describe('fixture editor', () => {
   test('saves every field of a new fixture', async () => {
     const { readFixtures } = await renderFixtures({ records: { fixtures: [] }, tier: 'free' });
     await press(/Play every week/);
     await press('Sunday', 'radio');
+    await selectKickoffTime('10:30');
     await enterText('Pitch', '  Sports\u00A0hall ');
     await press('7-a-side', 'radio');
     await press('First team: Reds');
@@ -56,7 +69,7 @@ describe('fixture editor', () => {
     expect(await readFixtures()).toMatchObject([
       {
         weekday: 0,
-        kickoffTime: '19:00',
+        kickoffTime: '10:30',
         pitch: 'Sports hall',
         size: 7,
         teamAStyleId: 'bibs',

@@ -1,5 +1,5 @@
 import { UserFacingError } from '@/domain/errors';
-import { hasTeams } from '@/domain/fixtures';
+import { isPicked } from '@/domain/fixtures';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { PushJob } from '@/services/pushGateway';
 import { findOccurrence } from '@/store/fixtures';
@@ -18,7 +18,7 @@ export async function openReminder(database: LocalDatabase, job: PushJob): Promi
   if (job.kind === 'after' && match?.status === 'draft') {
     return navigationRef.navigate('PastMatch', { draftId: match.id });
   }
-  if (occurrence && !hasTeams(match)) {
+  if (occurrence && !isPicked(match)) {
     if (job.kind === 'before') return openOccurrence(database, occurrence);
     const params = { fixtureId: occurrence.fixture.id, fixtureDate: occurrence.date };
     return navigationRef.navigate('PastMatch', params);

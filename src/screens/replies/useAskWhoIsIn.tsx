@@ -5,7 +5,7 @@ import { openActionMenu } from '@/components/menus';
 import { openSheet } from '@/components/sheetStack';
 import { suggestDraftKickoff } from '@/domain/draftKickoff';
 import { UserFacingError } from '@/domain/errors';
-import { formatRelativeKickoff, hasTeams } from '@/domain/fixtures';
+import { formatRelativeKickoff, isPicked } from '@/domain/fixtures';
 import { DEFAULT_STYLE_IDS } from '@/domain/teamStyles';
 import { useServerAccess } from '@/screens/sharing/useServerAccess';
 import { useShare } from '@/screens/sharing/useShare';
@@ -57,7 +57,7 @@ export function useAskWhoIsIn(squadId: string) {
     if (!checkAccess('ask who’s in') || !(await confirmLinkNotice())) return;
     const now = services.getNow();
     const occurrence = findNextOccurrence(database.getState(), squadId, now);
-    if (!occurrence || hasTeams(occurrence.match)) return chooseKickoff();
+    if (!occurrence || isPicked(occurrence.match)) return chooseKickoff();
     const { pitch, size } = occurrence.fixture;
     openActionMenu('Which game?', [
       {
