@@ -172,6 +172,15 @@ describe('guest upload', () => {
   });
 });
 
+test.each(['SyncStatus', 'GuestUpload', 'DeleteAccount'])(
+  'the route %s asks a guest to sign in',
+  async (route) => {
+    await renderApp({ route });
+
+    expect(screen.getByText('You’re not signed in')).toBeOnTheScreen();
+  },
+);
+
 describe('sync status', () => {
   const openWithRejectedPlayer = () =>
     openWithUnsyncedRecords(
