@@ -3,7 +3,6 @@ import { buildFixture, PLAYER_NAMES } from '../support/factories';
 import { buildMatchNight } from '../support/matchNight';
 import { addReplies } from '../support/sharedMatches';
 import { expect, test } from './support/fixtures';
-import { sendReply } from './support/sendReply';
 
 /** The emulator starts a process for the first call of each function. */
 const FUNCTION_START_TIMEOUT_MS = 60_000;
@@ -26,8 +25,7 @@ test('the link that asked who is in shows the line-up once the teams are saved',
     .toEqual([expect.stringContaining('Who’s in?')]);
   const [url, slug] = (await app.getSharedTexts())[0].match(/http\S+\/m\/(\w+)/);
 
-  const visitor = await createDevice();
-  await sendReply(visitor.page, url, 'Jordan', 'In');
+  await addReplies(slug, 1, { displayName: 'Jordan' });
   for (const displayName of PLAYER_NAMES.slice(0, 9)) await addReplies(slug, 1, { displayName });
   await addReplies(slug, 1, { displayName: 'Ravi', answer: 'out' });
 
@@ -42,7 +40,10 @@ test('the link that asked who is in shows the line-up once the teams are saved',
   await expect
     .poll(() => readOwnedDocuments(account, 'matches'))
     .toEqual([expect.objectContaining({ status: 'saved' })]);
-  await visitor.page.reload();
-  await expect(visitor.page.getByText('Dev Patel')).toBeVisible();
+  const visitor = await createDevice();
+  await visitor.page.goto(url);
+  await expect(visitor.page.getByText('Dev Patel')).toBeVisible({
+    timeout: FUNCTION_START_TIMEOUT_MS,
+  });
   await expect(visitor.page.getByText('Ravi Nair')).toHaveCount(0);
 });

@@ -1,7 +1,6 @@
 import { readOwnedDocuments } from '../../support/emulators';
 import { buildMatchNight, MATCH_ID } from '../../support/matchNight';
 import { expect, test } from '../support/fixtures';
-import { sendReply } from '../support/sendReply';
 
 test('acceptance check 7: a visitor replies In as Sam, and Add to pool creates the player', async ({
   app,
@@ -20,8 +19,12 @@ test('acceptance check 7: a visitor replies In as Sam, and Add to pool creates t
   await app.tap('Close');
   await app.tap('Replies', 'tab');
 
-  const visitor = await createDevice();
-  await sendReply(visitor.page, url, 'Sam', 'In');
+  const { page: visitorPage } = await createDevice();
+  await visitorPage.goto(url);
+  await visitorPage.getByLabel('Your name').fill('Sam');
+  await visitorPage.getByRole('radio', { name: 'In', exact: true }).check();
+  await visitorPage.getByRole('button', { name: 'Send reply' }).tap();
+  await visitorPage.getByRole('heading', { name: 'You’re in, Sam' }).waitFor();
 
   await expect(page.getByRole('heading', { name: 'In · 1' })).toBeVisible();
   await app.tap('Add to pool: Sam');
