@@ -4,9 +4,6 @@ import { buildMatchNight } from '../support/matchNight';
 import { addReplies } from '../support/sharedMatches';
 import { expect, test } from './support/fixtures';
 
-/** The emulator starts a process for the first call of each function. */
-const FUNCTION_START_TIMEOUT_MS = 60_000;
-
 test('the link that asked who is in shows the line-up once the teams are saved', async ({
   app,
   page,
@@ -20,9 +17,7 @@ test('the link that asked who is in shows the line-up once the teams are saved',
     .getByRole('dialog')
     .getByRole('button', { name: /^Tonight, 19:00/ })
     .tap();
-  await expect
-    .poll(() => app.getSharedTexts(), { timeout: FUNCTION_START_TIMEOUT_MS })
-    .toEqual([expect.stringContaining('Who’s in?')]);
+  await expect.poll(() => app.getSharedTexts()).toEqual([expect.stringContaining('Who’s in?')]);
   const [url, slug] = (await app.getSharedTexts())[0].match(/http\S+\/m\/(\w+)/);
 
   await addReplies(slug, 1, { displayName: 'Jordan' });
@@ -42,8 +37,6 @@ test('the link that asked who is in shows the line-up once the teams are saved',
     .toEqual([expect.objectContaining({ status: 'saved' })]);
   const visitor = await createDevice();
   await visitor.page.goto(url);
-  await expect(visitor.page.getByText('Dev Patel')).toBeVisible({
-    timeout: FUNCTION_START_TIMEOUT_MS,
-  });
+  await expect(visitor.page.getByText('Dev Patel')).toBeVisible();
   await expect(visitor.page.getByText('Ravi Nair')).toHaveCount(0);
 });
