@@ -18,15 +18,19 @@ export function joinDetails(details: readonly (string | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
+export function formatReminderTitle({ kind, hasTeams }: ReminderJob): string {
+  if (kind === 'after') return 'What was the score?';
+  return hasTeams ? 'Kick-off is coming up' : 'Time to pick the teams';
+}
+
 /** Returns the text of a notification, a banner or an email. */
 export function formatReminder(
-  { kind, pitch, hasTeams }: ReminderJob,
+  job: ReminderJob,
   { squadName, kickoffLabel }: ReminderLabels,
 ): ReminderText {
-  const beforeTitle = hasTeams ? 'Kick-off is coming up' : 'Time to pick the teams';
   return {
-    title: kind === 'before' ? beforeTitle : 'What was the score?',
-    body: joinDetails([kickoffLabel, squadName, pitch]),
+    title: formatReminderTitle(job),
+    body: joinDetails([kickoffLabel, squadName, job.pitch]),
   };
 }
 

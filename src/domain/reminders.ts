@@ -98,3 +98,8 @@ export function isDueInApp(job: ReminderJob, now: number): boolean {
   const needsScore = job.kind === 'after' && job.hasTeams;
   return job.fireAt <= now && (needsScore || job.updatedAt < job.fireAt);
 }
+
+export function isBeforeJobOf(job: ReminderJob, occurrence: Occurrence | null): boolean {
+  if (!occurrence || job.kind !== 'before') return false;
+  return job.matchId === (occurrence.match?.id ?? toOccurrenceTarget(occurrence).matchId);
+}

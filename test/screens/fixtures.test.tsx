@@ -269,6 +269,12 @@ describe('reminder banner', () => {
     expect(screen.getByText('Time to pick the teams')).toBeVisible();
   });
 
+  test('leaves the reminder of the next game to the fixture card on Pick', async () => {
+    await renderFixtures({ now: parseLocalTime('2027-01-14 18:00'), permission: 'denied' });
+    expect(screen.getByRole('button', { name: /Time to pick the teams/ })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Dismiss reminder' })).toBeNull();
+  });
+
   test('disappears after Pick Team', async () => {
     await renderFixtures({ now: parseLocalTime('2027-01-14 18:00'), permission: 'denied' });
     await press('Pick Team');

@@ -50,7 +50,7 @@ function PickListHeader({ squadId, draftId, hasAskBar }: PickListHeaderProps) {
       </View>
       <Column gap="sm" style={styles.controls}>
         <UnsavedBoardNotice />
-        <ReminderBanner />
+        <ReminderBanner cardSquadId={squadId} />
         <PickDetailsNotice squadId={squadId} draftId={draftId} />
         {hasAskBar && <AskWhoIsInBar squadId={squadId} />}
         <SizePicker

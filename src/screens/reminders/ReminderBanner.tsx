@@ -1,50 +1,23 @@
-import { useMemo } from 'react';
-
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Column, layoutStyles, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { isDueInApp, type ReminderJob } from '@/domain/reminders';
+import { isBeforeJobOf, type ReminderJob } from '@/domain/reminders';
 import { useNow } from '@/hooks/useNow';
 import { useApp, useDatabase } from '@/store/appContext';
-import { selectIsPicking } from '@/store/fixtures';
-import {
-  dismissedRemindersPreference,
-  dismissReminder,
-  listReminderJobs,
-  toPushJob,
-} from '@/store/reminders';
-import { usePushStatus } from '@/store/reminderScheduler';
+import { dismissReminder, toPushJob } from '@/store/reminders';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
+import { useNextOccurrence } from '../fixtures/useNextOccurrence';
 import { openReminder } from './openReminder';
+import { useDueJobs } from './useDueJobs';
 
-/** Returns the latest due job that the organiser has neither dismissed nor started on. */
-function useLatestDueJob(): ReminderJob | undefined {
-  const fixtures = useDatabase((state) => state.fixtures);
-  const matches = useDatabase((state) => state.matches);
-  const now = useNow();
-  const dueJobs = useMemo(
-    () => listReminderJobs({ fixtures, matches }, now, 1).filter((job) => isDueInApp(job, now)),
-    [fixtures, matches, now],
-  );
-  return useDatabase((state) =>
-    dueJobs
-      .filter((job) => !dismissedRemindersPreference.selectValue(state).includes(job.id))
-      .filter((job) => job.kind === 'after' || !selectIsPicking(state, job))
-      .at(-1),
-  );
-}
-
-function LatestReminder() {
+function ReminderRow({ job }: { job: ReminderJob }) {
   const styles = useStyles();
   const { database } = useApp();
   const squads = useDatabase((state) => state.squads);
   const now = useNow();
-  const job = useLatestDueJob();
-  if (!job) return null;
-
   const pushJob = toPushJob(job, squads, now);
   const dismiss = () => dismissReminder(database, job.id);
 
@@ -75,12 +48,16 @@ function LatestReminder() {
   );
 }
 
-/** Shows the latest due reminder where notifications cannot deliver it. */
-export function ReminderBanner() {
-  const isNeeded = usePushStatus(
-    ({ permission, hasFailed }) => hasFailed || (permission !== null && permission !== 'granted'),
-  );
-  return isNeeded ? <LatestReminder /> : null;
+/**
+ * Shows the latest due reminder where notifications cannot deliver it. It omits the one that the
+ * `NextFixtureCard` of `cardSquadId` shows on the same screen.
+ */
+export function ReminderBanner({ cardSquadId = '' }: { cardSquadId?: string }) {
+  const cardOccurrence = useNextOccurrence(cardSquadId);
+  const job = useDueJobs()
+    .filter((dueJob) => !isBeforeJobOf(dueJob, cardOccurrence))
+    .at(-1);
+  return job ? <ReminderRow job={job} /> : null;
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
