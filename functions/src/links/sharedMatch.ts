@@ -12,7 +12,8 @@ export async function readSharedMatch(
   transaction: Transaction,
   slug: string,
 ): Promise<Match> {
-  const links = await transaction.get(firestore.collection('links').where('slug', '==', slug));
+  // Outside the transaction, so that a burst of replies holds no lock that delays `revokeLink`.
+  const links = await firestore.collection('links').where('slug', '==', slug).get();
   const link = linkSchema.safeParse(links.docs[0]?.data()).data;
   if (!link) throw new PublicApiError('notShared');
 
