@@ -123,3 +123,17 @@ test('30 concurrent calls on a free account leave exactly 25 players', async () 
   );
   expect(await readOwnedDocuments(account, 'players')).toHaveLength(FREE_PLAYER_LIMIT);
 });
+
+test('concurrent repeats of the call for the 25th player all succeed', async () => {
+  const players = buildUniquePlayers(FREE_PLAYER_LIMIT - 1);
+  const account = await createTestAccount({ records: { players } });
+  const player = buildPlayer({ id: randomUUID(), ownerId: account.id });
+
+  const responses = await Promise.all(
+    Array.from({ length: 5 }, () =>
+      createPlayer(createTestContext(), toCaller(account), { player }),
+    ),
+  );
+
+  expect(responses).toEqual(Array(5).fill({ player }));
+});

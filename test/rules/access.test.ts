@@ -8,7 +8,14 @@ import { OTHER_ACCOUNT_ID, OWNER_ID, RECORD_ID, setUpRulesProject } from '../sup
 const { getCollection, getDocument, storeAsServer } = setUpRulesProject();
 
 const READ_ONLY_COLLECTIONS = [...SERVER_COLLECTIONS, 'reminderJobs'];
-const PRIVATE_COLLECTIONS = ['accountDeletions', 'emailQuotas', 'purchases', 'rsvpSlots', 'other'];
+const PRIVATE_COLLECTIONS = [
+  'accountDeletions',
+  'emailQuotas',
+  'playerQuotas',
+  'purchases',
+  'rsvpSlots',
+  'other',
+];
 const ownedDocument = { id: RECORD_ID, ownerId: OWNER_ID };
 
 describe.each([...OWNER_COLLECTIONS, ...READ_ONLY_COLLECTIONS])('read in %s', (name) => {

@@ -5,6 +5,7 @@ import { fixtureSchema } from '@/domain/records';
 import { computeReminderJobs, type ReminderJob } from '@/domain/reminders';
 
 import { isAccountDeleted } from '../accounts';
+import { tryWrite } from '../conditionalWrite';
 import { parseMatch } from '../matches';
 import type { ServerContext } from '../serverContext';
 import { toZonedTimestamp } from './toZonedTimestamp';
@@ -18,17 +19,6 @@ export type JobsByDocumentId = ReadonlyMap<string, ReminderJob>;
 
 export function getJobCollection(firestore: Firestore) {
   return firestore.collection('reminderJobs');
-}
-
-/** Resolves with false when `write` fails with one of `conflictCodes`: another run was faster. */
-export async function tryWrite(write: Promise<unknown>, conflictCodes: GrpcStatus[]) {
-  try {
-    await write;
-    return true;
-  } catch (error) {
-    if (conflictCodes.some((code) => code === (error as { code?: unknown }).code)) return false;
-    throw error;
-  }
 }
 
 async function loadJobs(firestore: Firestore, ownerId: string, now: number) {

@@ -5,7 +5,7 @@ import type { ReminderJob } from '@/domain/reminders';
 
 import type { ServerContext } from '../serverContext';
 import { emailReminder } from './emailReminder';
-import { getJobCollection, scheduleReminders, tryWrite } from './scheduleReminders';
+import { getJobCollection, scheduleReminders } from './scheduleReminders';
 
 /** Also the number of jobs that are processed concurrently. */
 export const SWEEP_PAGE_SIZE = 25;
