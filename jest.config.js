@@ -34,6 +34,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     createNodeProject('unit', ['domain', 'store', 'services', 'tooling']),
     createNodeProject('emulator', ['rules', 'functions', 'integration']),

@@ -1,14 +1,16 @@
 import { runJobs, type Job, type Requirement } from '../dev/stack/runJobs';
 import { CommandError, runScript } from '../scripts/commands';
 
+// Usage: npm test [-- <part> [arguments for Jest or Playwright]]
+const [partName, ...extraArgs] = process.argv.slice(2);
+
 function createJestJob(projects: string[], requirement: Requirement): Job {
-  // `--maxWorkers` comes last so that `--selectProjects` does not consume a test path.
-  const args = ['--selectProjects', ...projects, '--maxWorkers=100%'];
-  return { command: 'jest', args, requirement };
+  return { command: 'jest', args: [...extraArgs, '--selectProjects', ...projects], requirement };
 }
 
 function createPlaywrightJob(project: string): Job {
-  return { command: 'playwright', args: ['test', `--project=${project}`], requirement: 'website' };
+  const args = ['test', ...extraArgs, '--project', project];
+  return { command: 'playwright', args, requirement: 'website' };
 }
 
 const TEST_JOBS = {
@@ -22,14 +24,13 @@ const JOBS_BY_NAME = new Map(
   Object.entries({ ...TEST_JOBS, screenshots: createPlaywrightJob('screenshots') }),
 );
 
-// Usage: npm test [-- <part> [arguments for Jest or Playwright]]
 runScript(async () => {
-  const [name, ...extraArgs] = process.argv.slice(2);
-  if (name === undefined) return runJobs(Object.values(TEST_JOBS));
+  if (partName === undefined) return runJobs(Object.values(TEST_JOBS));
 
-  const job = JOBS_BY_NAME.get(name);
+  const job = JOBS_BY_NAME.get(partName);
   if (!job) {
-    throw new CommandError(`Unknown part "${name}". Use: ${Object.keys(TEST_JOBS).join(', ')}.`);
+    const partNames = Object.keys(TEST_JOBS).join(', ');
+    throw new CommandError(`Unknown part "${partName}". Use: ${partNames}.`);
   }
-  await runJobs([{ ...job, args: [...job.args, ...extraArgs] }]);
+  await runJobs([job]);
 });
