@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 
 import type { ReminderJob } from '@/domain/reminders';
 
+import { tryWrite } from '../conditionalWrite';
 import type { ServerContext } from '../serverContext';
 import { emailReminder } from './emailReminder';
 import { getJobCollection, scheduleReminders } from './scheduleReminders';
