@@ -5,32 +5,24 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { ScreenProps } from '@/navigation/routes';
+import { SignInRequiredScreen } from '@/screens/account/SignInRequiredScreen';
 import { useDatabase, useSession } from '@/store/appContext';
 
 import { EMAIL_SCREEN_TITLE, EmailTeamSheetForm } from './EmailTeamSheetForm';
 
-export function EmailTeamSheetScreen({ route, navigation }: ScreenProps<'EmailTeamSheet'>) {
+export function EmailTeamSheetScreen({ route }: ScreenProps<'EmailTeamSheet'>) {
   const match = useDatabase((state) => state.matches.get(route.params.matchId));
   const isGuest = useSession((state) => !state.account);
   const goBack = useGoBack();
   if (!match) return <MissingRecordScreen noun="Match" />;
-  if (!isGuest && match.status !== 'draft') return <EmailTeamSheetForm match={match} />;
+  if (isGuest) return <SignInRequiredScreen title={EMAIL_SCREEN_TITLE} />;
+  if (match.status !== 'draft') return <EmailTeamSheetForm match={match} />;
 
   return (
     <Screen header={<StackHeader title={EMAIL_SCREEN_TITLE} />}>
-      {isGuest ? (
-        <EmptyState
-          icon="mail"
-          title="Sign in to send email"
-          message="A free account can email the team sheet as a PDF, Word, Excel, CSV or text file."
-        >
-          <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-        </EmptyState>
-      ) : (
-        <EmptyState icon="mail" title="No teams yet" message="Pick the teams, then email them.">
-          <Button label="Go back" variant="secondary" onPress={goBack} />
-        </EmptyState>
-      )}
+      <EmptyState icon="mail" title="No teams yet" message="Pick the teams, then email them.">
+        <Button label="Go back" variant="secondary" onPress={goBack} />
+      </EmptyState>
     </Screen>
   );
 }
