@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Column } from '@/components/layout';
 import { openActionMenu } from '@/components/menus';
@@ -15,7 +15,7 @@ import { FeePanel } from '@/screens/fees/FeePanel';
 import { RepliesPanel } from '@/screens/replies/RepliesPanel';
 import { useDatabase } from '@/store/appContext';
 import { selectReplies } from '@/store/replies';
-import { spacing } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
 
 import { LineupsPanel } from './LineupsPanel';
 import { MatchBar } from './MatchBar';
@@ -29,6 +29,7 @@ interface MatchDetailProps extends ScreenProps<'MatchDetail'> {
 }
 
 export function MatchDetail({ match, route: { params }, navigation }: MatchDetailProps) {
+  const styles = useStyles();
   const actions = useMatchActions(match);
   const { editScore, editKickoff } = useMatchEditor(match);
   const replyCount = useDatabase((state) => selectReplies(state, match.id).length);
@@ -70,6 +71,8 @@ export function MatchDetail({ match, route: { params }, navigation }: MatchDetai
     >
       <ScrollView
         {...scrollProps}
+        style={!isScrolled && styles.topOverscroll}
+        contentContainerStyle={styles.page}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
       >
@@ -96,6 +99,9 @@ export function MatchDetail({ match, route: { params }, navigation }: MatchDetai
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colours, gradients }) => ({
+  // Keeps the bar's white text legible while iOS bounces the content downwards.
+  topOverscroll: { backgroundColor: gradients.scoreboard[0] },
+  page: { flexGrow: 1, backgroundColor: colours.background },
   content: { padding: spacing.lg, paddingTop: spacing.md },
-});
+}));

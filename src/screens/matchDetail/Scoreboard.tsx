@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -18,11 +18,10 @@ import type { Match } from '@/domain/records';
 import type { TeamAppearance } from '@/domain/teamStyles';
 import { useNow } from '@/hooks/useNow';
 import { useTeams } from '@/hooks/useTeams';
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { useMatchBarHeight } from './MatchBar';
 
-const OVERSCROLL_HEIGHT = 800;
 const LONG_NAME_LENGTH = 8;
 
 function TeamBadge({ team, isWinner }: { team: TeamAppearance; isWinner: boolean }) {
@@ -45,7 +44,6 @@ function TeamBadge({ team, isWinner }: { team: TeamAppearance; isWinner: boolean
 }
 
 export function Scoreboard({ match, onEditScore }: { match: Match; onEditScore(): void }) {
-  const [backgroundColor] = useTheme().gradients.scoreboard;
   const paddingTop = useMatchBarHeight();
   const teams = useTeams(match);
   const state = getMatchState(match, useNow());
@@ -55,52 +53,41 @@ export function Scoreboard({ match, onEditScore }: { match: Match; onEditScore()
   const textWithoutScore = isAwaitingKickoff ? formatTime(match.kickoff) : 'v';
 
   return (
-    <View>
-      {/* Keeps the bar's white text legible while iOS bounces the content downwards. */}
-      <View style={[styles.overscroll, { backgroundColor }]} />
-      <GradientPanel gradient="scoreboard" shape="header" style={[styles.panel, { paddingTop }]}>
-        <Row gap="xs" style={styles.row}>
-          <TeamBadge team={teams.teamA} isWinner={winningSide === 'teamA'} />
-          <Column gap="xs" style={layoutStyles.centred}>
-            <Text
-              role="heading"
-              aria-label={score ? formatResult(score, teams) : undefined}
-              variant="score"
-              colour="onFill"
-              maxFontSizeMultiplier={1}
-            >
-              {score ? `${score.scoreA} – ${score.scoreB}` : textWithoutScore}
-            </Text>
-            {state === 'draft' || state === 'cancelled' ? (
-              <Badge
-                label={MATCH_STATE_LABELS[state]}
-                tone={state === 'draft' ? 'onFill' : 'caution'}
-              />
-            ) : (
-              <Button
-                label={score ? 'Edit score' : 'Add score'}
-                icon={score ? 'pencil' : 'add'}
-                variant={state === 'needsScore' ? 'accent' : 'onFill'}
-                size="small"
-                onPress={onEditScore}
-              />
-            )}
-          </Column>
-          <TeamBadge team={teams.teamB} isWinner={winningSide === 'teamB'} />
-        </Row>
-      </GradientPanel>
-    </View>
+    <GradientPanel gradient="scoreboard" shape="header" style={[styles.panel, { paddingTop }]}>
+      <Row gap="xs" style={styles.row}>
+        <TeamBadge team={teams.teamA} isWinner={winningSide === 'teamA'} />
+        <Column gap="xs" style={layoutStyles.centred}>
+          <Text
+            role="heading"
+            aria-label={score ? formatResult(score, teams) : undefined}
+            variant="score"
+            colour="onFill"
+            maxFontSizeMultiplier={1}
+          >
+            {score ? `${score.scoreA} – ${score.scoreB}` : textWithoutScore}
+          </Text>
+          {state === 'draft' || state === 'cancelled' ? (
+            <Badge
+              label={MATCH_STATE_LABELS[state]}
+              tone={state === 'draft' ? 'onFill' : 'caution'}
+            />
+          ) : (
+            <Button
+              label={score ? 'Edit score' : 'Add score'}
+              icon={score ? 'pencil' : 'add'}
+              variant={state === 'needsScore' ? 'accent' : 'onFill'}
+              size="small"
+              onPress={onEditScore}
+            />
+          )}
+        </Column>
+        <TeamBadge team={teams.teamB} isWinner={winningSide === 'teamB'} />
+      </Row>
+    </GradientPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  overscroll: {
-    position: 'absolute',
-    top: -OVERSCROLL_HEIGHT,
-    left: 0,
-    right: 0,
-    height: OVERSCROLL_HEIGHT,
-  },
   panel: { paddingHorizontal: spacing.sm, paddingBottom: spacing.lg },
   row: { alignItems: 'flex-start', paddingTop: spacing.xs },
   teamName: { maxWidth: '100%' },
