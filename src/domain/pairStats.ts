@@ -1,8 +1,7 @@
-import { getOppositeSide, SIDES } from './lineup';
+import type { Side } from './lineup';
 import {
   addResult,
-  findCountedSide,
-  getCountedPlayers,
+  getCountedSides,
   getSideResult,
   isPlayed,
   type PlayedMatch,
@@ -28,27 +27,39 @@ function createEmptyPair(playerId: string, otherPlayerId: string): PairRecord {
   return { playerId, otherPlayerId, gameCount: 0, wins: 0, draws: 0, losses: 0 };
 }
 
-export function computePairTable(matches: readonly Match[], relation: Relation): PairTable {
+function hasRelation(
+  sides: ReadonlyMap<string, Side>,
+  playerId: string,
+  otherPlayerId: string,
+  relation: Relation,
+): boolean {
+  const side = sides.get(playerId);
+  const otherSide = sides.get(otherPlayerId);
+  if (!side || !otherSide || playerId === otherPlayerId) return false;
+  return (side === otherSide) === (relation === 'partners');
+}
+
+/** With `onlyPlayerId`, the table holds that player's row alone. */
+export function computePairTable(
+  matches: readonly Match[],
+  relation: Relation,
+  onlyPlayerId?: string,
+): PairTable {
   const table: PairTable = new Map();
   for (const match of matches.filter(isPlayed)) {
-    const sides = {
-      teamA: getCountedPlayers(match, 'teamA'),
-      teamB: getCountedPlayers(match, 'teamB'),
-    };
-    for (const side of SIDES) {
+    const sides = getCountedSides(match);
+    sides.forEach((side, playerId) => {
+      if (onlyPlayerId !== undefined && playerId !== onlyPlayerId) return;
       const result = getSideResult(match, side);
-      const otherPlayers = sides[relation === 'partners' ? side : getOppositeSide(side)];
-      for (const player of sides[side]) {
-        const pairs = table.get(player.id) ?? new Map<string, PairRecord>();
-        table.set(player.id, pairs);
-        for (const otherPlayer of otherPlayers) {
-          if (otherPlayer === player) continue;
-          const pair = pairs.get(otherPlayer.id) ?? createEmptyPair(player.id, otherPlayer.id);
-          pairs.set(otherPlayer.id, pair);
-          addResult(pair, result);
-        }
+      const pairs = table.get(playerId) ?? new Map<string, PairRecord>();
+      if (pairs.size === 0) table.set(playerId, pairs);
+      for (const otherPlayerId of sides.keys()) {
+        if (!hasRelation(sides, playerId, otherPlayerId, relation)) continue;
+        const pair = pairs.get(otherPlayerId) ?? createEmptyPair(playerId, otherPlayerId);
+        if (pair.gameCount === 0) pairs.set(otherPlayerId, pair);
+        addResult(pair, result);
       }
-    }
+    });
   }
   return table;
 }
@@ -87,7 +98,7 @@ export function countMissingSharedGames(pairs: readonly PairRecord[]): number {
 
 /** Returns the played matches in which `playerId` counts, in the order given. */
 export function filterPlayerMatches(matches: readonly Match[], playerId: string): PlayedMatch[] {
-  return matches.filter(isPlayed).filter((match) => findCountedSide(match, playerId) !== null);
+  return matches.filter(isPlayed).filter((match) => getCountedSides(match).has(playerId));
 }
 
 /** Returns the played matches in which both players count, on the sides that `relation` implies. */
@@ -96,10 +107,7 @@ export function filterPairMatches(
   { playerId, otherPlayerId }: Pick<PairRecord, 'playerId' | 'otherPlayerId'>,
   relation: Relation,
 ): PlayedMatch[] {
-  return filterPlayerMatches(filterPlayerMatches(matches, playerId), otherPlayerId).filter(
-    (match) => {
-      const isSameSide = findCountedSide(match, playerId) === findCountedSide(match, otherPlayerId);
-      return isSameSide === (relation === 'partners');
-    },
-  );
+  return matches
+    .filter(isPlayed)
+    .filter((match) => hasRelation(getCountedSides(match), playerId, otherPlayerId, relation));
 }

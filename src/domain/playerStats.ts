@@ -1,5 +1,5 @@
-import { getOppositeSide, SIDES, type Side } from './lineup';
-import type { LineupPlayer, Match } from './records';
+import type { Side } from './lineup';
+import type { Match } from './records';
 
 export const FORM_LENGTH = 5;
 
@@ -49,20 +49,17 @@ export function getSideResult({ scoreA, scoreB }: PlayedMatch, side: Side): Resu
   return scoreA > scoreB === (side === 'teamA') ? 'win' : 'loss';
 }
 
-/** Returns each player of `side` once. A player listed on both sides counts on neither. */
-export function getCountedPlayers({ lineup }: Match, side: Side): LineupPlayer[] {
-  const opponents = lineup[getOppositeSide(side)];
-  return lineup[side].filter(
-    ({ id }, index, players) =>
-      players.findIndex((player) => player.id === id) === index &&
-      !opponents.some((opponent) => opponent.id === id),
-  );
-}
-
-/** Returns the side on which `playerId` counts, or null. */
-export function findCountedSide({ lineup }: Match, playerId: string): Side | null {
-  const sides = SIDES.filter((side) => lineup[side].some((player) => player.id === playerId));
-  return sides.length === 1 ? (sides[0] ?? null) : null;
+/** Maps each player id to its side. A player listed on both sides counts on neither. */
+export function getCountedSides({ lineup }: Match): Map<string, Side> {
+  const sides = new Map<string, Side>();
+  for (const { id } of lineup.teamA) sides.set(id, 'teamA');
+  for (const { id } of lineup.teamB) {
+    if (!sides.has(id)) sides.set(id, 'teamB');
+  }
+  for (const { id } of lineup.teamB) {
+    if (sides.get(id) === 'teamA') sides.delete(id);
+  }
+  return sides;
 }
 
 export function addResult(counts: ResultCounts, result: Result): void {
@@ -86,14 +83,11 @@ function addOlderResult(stats: PlayerStats, result: Result): void {
 export function computePlayerStats(matches: readonly Match[]): Map<string, PlayerStats> {
   const statsByPlayerId = new Map<string, PlayerStats>();
   for (const match of matches.filter(isPlayed).sort(compareNewestFirst)) {
-    for (const side of SIDES) {
-      const result = getSideResult(match, side);
-      for (const { id } of getCountedPlayers(match, side)) {
-        const stats = statsByPlayerId.get(id) ?? createEmptyStats();
-        statsByPlayerId.set(id, stats);
-        addOlderResult(stats, result);
-      }
-    }
+    getCountedSides(match).forEach((side, playerId) => {
+      const stats = statsByPlayerId.get(playerId) ?? createEmptyStats();
+      if (stats.gameCount === 0) statsByPlayerId.set(playerId, stats);
+      addOlderResult(stats, getSideResult(match, side));
+    });
   }
   return statsByPlayerId;
 }

@@ -28,7 +28,7 @@ export function TopPairs({ title, playerId, matches, relation }: TopPairsProps) 
   const { defaultOrder, sides } = relationSettings[relation];
   const players = useDatabase((state) => state.players);
   const pairs = useMemo(() => {
-    const allPairs = computePairTable(matches, relation).get(playerId)?.values() ?? [];
+    const allPairs = computePairTable(matches, relation, playerId).get(playerId)?.values() ?? [];
     return [...allPairs].filter((pair) => players.has(pair.otherPlayerId));
   }, [matches, relation, playerId, players]);
   const topPairs = rankPairs(pairs, defaultOrder).slice(0, FREE_STATS_ROW_COUNT);

@@ -25,8 +25,6 @@ export const scenes: Scenes = {
     const records = { ...buildMatchNight(), ...buildReplyRecords() };
     await app.openAsOrganiser({ records, path: REPLIES_PATH });
     await page.context().setOffline(true);
-    // NetInfo listens for this event, which Chromium fires and its headless shell does not.
-    await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
     await page.getByText(/back online/).waitFor();
   },
   async list({ app, page }) {
