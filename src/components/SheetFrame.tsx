@@ -1,5 +1,5 @@
 import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -44,6 +44,10 @@ export function SheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useDismissKey(useContext(IsTopSheetContext), onClose);
+  // A phone does not announce the dialog role.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   const offset = useSharedValue(useReducedMotion() ? 0 : ENTRY_OFFSET);
   useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
@@ -52,11 +56,12 @@ export function SheetFrame({
     opacity: Math.max(0, 1 - offset.get() / ENTRY_OFFSET),
   }));
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .activeOffsetY(spacing.sm)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
+    .onEnd(({ translationY }, isCompleted) => {
       offset.set(withSpring(0, SPRING));
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      if (isCompleted && translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
     });
 
   return (

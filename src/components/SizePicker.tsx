@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '@/domain/limits';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
@@ -10,6 +11,8 @@ const SIZES = Array.from(
   { length: MAX_TEAM_SIZE - MIN_TEAM_SIZE + 1 },
   (_, index) => MIN_TEAM_SIZE + index,
 );
+/** In a narrower window, the options keep the minimum touch size and the row scrolls. */
+const MIN_UNSCROLLED_WINDOW_WIDTH = 380;
 
 export function SizePicker({
   value,
@@ -19,8 +22,25 @@ export function SizePicker({
   onChange(size: number): unknown;
 }) {
   const styles = useOptionStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const isNarrow = useWindowDimensions().width < MIN_UNSCROLLED_WINDOW_WIDTH;
+
+  function scrollToOption({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - 2 * MIN_TOUCH_SIZE) });
+  }
+
   return (
-    <View role="radiogroup" aria-label="Players a side" style={styles.row}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Players a side"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      style={scrollStyles.viewport}
+      contentContainerStyle={[styles.row, scrollStyles.content]}
+    >
       {SIZES.map((size) => {
         const isSelected = size === value;
         return (
@@ -31,7 +51,12 @@ export function SizePicker({
             aria-checked={isSelected}
             hitSlop={spacing.xs / 2}
             onPress={() => onChange(size)}
-            style={[styles.option, isSelected ? styles.selected : styles.unselected]}
+            onLayout={(event) => isSelected && scrollToOption(event)}
+            style={[
+              styles.option,
+              isSelected ? styles.selected : styles.unselected,
+              isNarrow && scrollStyles.option,
+            ]}
           >
             <Text
               variant="number"
@@ -43,9 +68,16 @@ export function SizePicker({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
+
+const scrollStyles = StyleSheet.create({
+  viewport: { flexGrow: 0 },
+  content: { flexGrow: 1 },
+  // `hitSlop` covers the gap.
+  option: { minWidth: MIN_TOUCH_SIZE - spacing.xs },
+});
 
 /** The look of a row of exclusive options. */
 export const useOptionStyles = createThemedStyles(({ colours }) => ({
@@ -59,7 +91,8 @@ export const useOptionStyles = createThemedStyles(({ colours }) => ({
   unselected: {
     flex: 1,
     backgroundColor: colours.surface,
-    boxShadow: `inset 0 0 0 1px ${colours.border}`,
+    borderWidth: 1,
+    borderColor: colours.border,
   },
   selected: { paddingHorizontal: spacing.md, backgroundColor: colours.surfaceInverse },
 }));

@@ -58,7 +58,13 @@ export type TextFieldProps = FieldProps & Omit<InputBoxProps, 'isInvalid'>;
 export function TextField({ label, hint, error, ...props }: TextFieldProps) {
   return (
     <Field label={label} hint={hint} error={error}>
-      <InputBox aria-label={label} isInvalid={!!error} {...props} />
+      {/* A phone does not announce the alert role, so the focused input repeats the message. */}
+      <InputBox
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        isInvalid={!!error}
+        {...props}
+      />
     </Field>
   );
 }

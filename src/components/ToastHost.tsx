@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +26,15 @@ export function ToastHost() {
     const timeoutMs = toast.action || toast.isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timer = setTimeout(() => showToast(null), timeoutMs);
     return () => clearTimeout(timer);
+  }, [toast]);
+
+  // Timers stop in the background, where the process can end before `onExpire` has run.
+  useEffect(() => {
+    if (!toast?.onExpire) return;
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') showToast(null);
+    });
+    return () => subscription.remove();
   }, [toast]);
 
   return (

@@ -7,7 +7,7 @@ export interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress(): unknown };
-  /** Runs when the toast times out or is replaced, but not when its action is pressed. */
+  /** Runs on timeout, on replacement and when the app leaves the foreground, but not on `action`. */
   onExpire?(): void;
 }
 

@@ -27,6 +27,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** The full-screen back swipe of iOS 26 would intercept a drag of a player or a rating slider. */
+const HORIZONTAL_DRAG_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { presentation, screenLayout } = stackPresentation;
   return (
@@ -35,18 +38,25 @@ export function RootNavigator() {
       screenLayout={screenLayout}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {/* iOS 26 would take a sideways drag of a player for its full-screen back swipe. */}
       <Stack.Screen
         name="TeamBoard"
         component={TeamBoardScreen}
-        options={{ fullScreenGestureEnabled: false }}
+        options={HORIZONTAL_DRAG_OPTIONS}
       />
       <Stack.Screen name="LateChange" component={LateChangeScreen} />
       <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
       <Stack.Screen name="PastMatch" component={PastMatchScreen} />
       <Stack.Screen name="EmailTeamSheet" component={EmailTeamSheetScreen} />
-      <Stack.Screen name="PasteList" component={PasteListScreen} />
-      <Stack.Screen name="PlayerEditor" component={PlayerEditorScreen} />
+      <Stack.Screen
+        name="PasteList"
+        component={PasteListScreen}
+        options={HORIZONTAL_DRAG_OPTIONS}
+      />
+      <Stack.Screen
+        name="PlayerEditor"
+        component={PlayerEditorScreen}
+        options={HORIZONTAL_DRAG_OPTIONS}
+      />
       <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
       <Stack.Screen name="HeadToHead" component={HeadToHeadScreen} />
       <Stack.Screen name="Squads" component={SquadsScreen} />
