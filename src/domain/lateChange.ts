@@ -64,10 +64,10 @@ export function isNewToSide(before: Lineup, side: Side, player: LineupPlayer): b
 
 /** Returns one line per difference between the sides, such as "Eli in for Dev, Reds". */
 export function describeChanges(before: Lineup, after: Lineup, teams: MatchTeams): string[] {
-  const everyone = new Map(
+  const playersById = new Map(
     [before, after].flatMap(listLineupPlayers).map((player) => [player.id, player]),
   );
-  const shortNames = getShortNames([...everyone.values()]);
+  const shortNames = getShortNames([...playersById.values()]);
   const getName = ({ id, name }: LineupPlayer) => shortNames.get(id) ?? name;
   const listAbsentFrom = ({ teamA, teamB }: Lineup, players: readonly LineupPlayer[]) =>
     players.filter((player) => !hasPlayer([...teamA, ...teamB], player)).map(getName);

@@ -1,14 +1,16 @@
 import * as z from 'zod';
 
 import { balanceTeams, rebalanceLineup } from '@/domain/balance';
-import { isTombstone } from '@/domain/collections';
+import { getChangedFields } from '@/domain/changedFields';
 import { getDeviceTimeZone, toCalendarDate } from '@/domain/dates';
 import { getDefaultKickoff } from '@/domain/defaultKickoff';
+import { mapLineupGroups, toLineupPlayer } from '@/domain/lineup';
 import { matchSchema, type Lineup, type Match, type MatchInput } from '@/domain/records';
 import { DEFAULT_STYLE_IDS } from '@/domain/teamStyles';
 
 import type { AppContextValue } from './appContext';
 import type { DatabaseState } from './databaseState';
+import { isDeleted } from './deletion';
 import type { LocalDatabase } from './localDatabase';
 import { definePreference } from './preferences';
 import { createSaveChange } from './recordActions';
@@ -30,6 +32,13 @@ interface BoardRequest {
   details?: MatchDetails | null;
 }
 
+const draftFieldsSchema = matchSchema.pick({
+  kickoff: true,
+  pitch: true,
+  teamAStyleId: true,
+  teamBStyleId: true,
+});
+
 const boardSchema = z.object({
   match: matchSchema.omit({
     ownerId: true,
@@ -40,6 +49,8 @@ const boardSchema = z.object({
   }),
   /** The serialised squad id and details that the board was started with. */
   requestKey: z.string(),
+  /** The fields of the stored draft, if one exists, at the board's last change. */
+  draftFields: draftFieldsSchema.optional(),
 });
 
 export type Board = z.infer<typeof boardSchema>;
@@ -49,6 +60,24 @@ const boardPreference = definePreference<Board | null>('board', boardSchema.null
 /** The teams that have been balanced but not saved, or null. */
 export function selectBoard(state: DatabaseState): Board | null {
   return boardPreference.selectValue(state);
+}
+
+function getDraftFields(state: DatabaseState, matchId: string): Board['draftFields'] {
+  return draftFieldsSchema.optional().parse(state.matches.get(matchId));
+}
+
+/** Returns the board's match with later edits of its players and of its stored draft applied. */
+export function resolveBoardMatch(
+  { match, draftFields }: Board,
+  players: DatabaseState['players'],
+  draft: Match | undefined,
+): MatchInput {
+  const draftEdits =
+    draft && draftFields && getChangedFields(draftFields, draft, draftFieldsSchema.keyof().options);
+  const lineup = mapLineupGroups(match.lineup, (group) =>
+    group.map((player) => toLineupPlayer(players.get(player.id) ?? player)),
+  );
+  return { ...match, ...draftEdits, lineup };
 }
 
 /** Returns the squad's latest match with teams that kicked off no later than `kickoff`. */
@@ -134,7 +163,8 @@ export async function startBoard(app: AppContextValue, request: BoardRequest): P
     scoreB: null,
     status: 'saved',
   };
-  await boardPreference.setValue(database, { match, requestKey });
+  const draftFields = getDraftFields(state, match.id);
+  await boardPreference.setValue(database, { match, requestKey, draftFields });
 }
 
 /** Returns another closest split of the sides of `match`, or null when there is none. */
@@ -147,8 +177,10 @@ export function rebalanceMatch(
 }
 
 export async function updateBoard(database: LocalDatabase, match: MatchInput): Promise<void> {
-  const board = selectBoard(database.getState());
-  if (board) await boardPreference.setValue(database, { ...board, match });
+  const state = database.getState();
+  const board = selectBoard(state);
+  const draftFields = getDraftFields(state, match.id);
+  if (board) await boardPreference.setValue(database, { ...board, match, draftFields });
 }
 
 export function discardBoard(database: LocalDatabase): Promise<void> {
@@ -160,8 +192,7 @@ export function discardBoard(database: LocalDatabase): Promise<void> {
  * of a draft that was deleted meanwhile become a new match, and a result that synced meanwhile is kept.
  */
 export async function saveBoardMatch(database: LocalDatabase, match: MatchInput): Promise<string> {
-  const isDeleted = isTombstone(database.getEntry('matches', match.id)?.record);
-  const id = isDeleted ? database.services.createId() : match.id;
+  const id = isDeleted(database, 'matches', match.id) ? database.services.createId() : match.id;
   await database.commitChanges(() => {
     const stored = database.getState().matches.get(id);
     const { scoreA, scoreB, status } = stored?.status === 'played' ? stored : match;

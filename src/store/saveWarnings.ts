@@ -7,7 +7,7 @@ import type { DatabaseState } from './databaseState';
 import { selectDeclinedPlayerIds } from './replies';
 import { selectSquadMatches } from './selectors';
 
-export function withCurrentNames(
+export function resolvePlayerNames(
   state: Pick<DatabaseState, 'players'>,
   match: MatchInput,
 ): MatchInput {
@@ -23,12 +23,12 @@ export function findWarningsForSave(
   const storedMatch = state.matches.get(match.id);
   return findNewSaveWarnings(
     {
-      match: withCurrentNames(state, match),
+      match: resolvePlayerNames(state, match),
       otherMatches: selectSquadMatches(state, match.squadId),
       now,
       teams: resolveTeams(match, state.teamStyles),
       declinedPlayerIds: selectDeclinedPlayerIds(state, match.id),
     },
-    storedMatch && withCurrentNames(state, storedMatch),
+    storedMatch && resolvePlayerNames(state, storedMatch),
   );
 }

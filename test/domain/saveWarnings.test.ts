@@ -290,6 +290,15 @@ describe('findNewSaveWarnings', () => {
     expect(listKinds(findNew(buildMatch({ status: 'draft' }), gapOfFive))).toEqual(['ratingGap']);
   });
 
+  it('raises the past date of a draft that gets its teams', () => {
+    const kickoff = NOW - DAY_MS;
+    const warnings = findNew(
+      buildMatch({ status: 'draft', kickoff }),
+      buildLevelMatch({ kickoff }),
+    );
+    expect(listKinds(warnings)).toEqual(['pastKickoffWithoutScore']);
+  });
+
   it('offers no rearrangement of a played match', () => {
     const played = buildFours([[9], [9], 9, 9, 9], FOUR, [], { scoreA: 5, scoreB: 1 });
     expect(findNew(undefined, played)).toMatchObject([{ kind: 'unevenSides', fix: null }]);

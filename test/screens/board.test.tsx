@@ -4,13 +4,14 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DAY_MS } from '@/domain/dates';
+import { MAX_POOL_SIZE } from '@/domain/limits';
 import { computeBoardLayout } from '@/screens/board/boardLayout';
 import { getScrollSpeed } from '@/screens/board/useAutoScroll';
 import { selectBoard } from '@/store/board';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
 import { buildLevelTeams, toUnsavedBoard } from '../support/boards';
-import { buildLineup, buildPlayers, buildRsvp, NOW } from '../support/factories';
+import { buildLineup, buildPlayer, buildPlayers, buildRsvp, NOW } from '../support/factories';
 import { advanceTime, enterText, getRouteName, press, renderApp } from '../support/renderApp';
 
 const MATCH_ID = 'tonight';
@@ -116,6 +117,34 @@ describe('the unsaved board', () => {
   });
 });
 
+describe('the bench of the largest pool', () => {
+  const queryBenchPlayers = () => screen.queryAllByLabelText(/, Bench$/);
+
+  function renderFullBench() {
+    const records = buildRecords();
+    const bench = Array.from({ length: MAX_POOL_SIZE - 10 }, (_, index) =>
+      buildPlayer({ name: `Sub ${index + 1}` }),
+    );
+    records.matches[0].lineup.bench = bench;
+    return renderBoard(records);
+  }
+
+  it('mounts only the players near the viewport', async () => {
+    await renderFullBench();
+    expect(queryBenchPlayers().length).toBeGreaterThan(10);
+    expect(queryBenchPlayers().length).toBeLessThan(60);
+  });
+
+  it('mounts the last player after a scroll to the end', async () => {
+    await renderFullBench();
+    fireEvent.scroll(screen.getByLabelText(/^When and where/), {
+      nativeEvent: { contentOffset: { x: 0, y: 6500 } },
+    });
+    await advanceTime(100);
+    expect(screen.getByLabelText(/^Sub 190,/)).toBeOnTheScreen();
+  });
+});
+
 describe('dragging', () => {
   /** Drags Owen (Reds, rated 7) to the point that `getTarget` returns for the board's layout. */
   async function dragOwen(getTarget, finalState = State.END) {
@@ -130,7 +159,7 @@ describe('dragging', () => {
     const toEvent = ({ x, y }) => ({ x: x + 5, y: y + 5, absoluteX: x + 5, absoluteY: y + 5 });
     const [start, end] = [layout.cells[2].frame, getTarget(layout)].map(toEvent);
     await act(async () =>
-      fireGestureHandler(getByGestureTestId('board-hold'), [
+      fireGestureHandler(getByGestureTestId('board-long-press'), [
         { state: State.BEGAN, ...start },
         { state: State.ACTIVE, ...start },
         end,
@@ -155,7 +184,7 @@ describe('dragging', () => {
     expect(readTotals()).toEqual([31.5, 31.5]);
   });
 
-  it('treats a hold without movement as a tap', async () => {
+  it('treats a long press without movement as a tap', async () => {
     await dragOwen(({ cells }) => cells[2].frame);
     expect(
       screen.getByRole('button', { name: 'Owen Price, rated 7, Reds, selected' }),
@@ -166,10 +195,10 @@ describe('dragging', () => {
     ['down at the bottom edge', 490, 100, 1],
     ['up at the top edge', 10, -100, -1],
     ['not in the middle', 250, 100, 0],
-    ['not for a pick-up at the edge', 490, 2, 0],
+    ['not for a drag that starts at the edge', 490, 2, 0],
     ['not when leaving the edge', 470, -20, 0],
-  ])('auto-scrolls %s', (_, pointerY, travelY, expectedDirection) => {
-    expect(Math.sign(getScrollSpeed(pointerY, travelY, 500))).toBeCloseTo(expectedDirection);
+  ])('auto-scrolls %s', (_, pointerY, translationY, expectedDirection) => {
+    expect(Math.sign(getScrollSpeed(pointerY, translationY, 500))).toBeCloseTo(expectedDirection);
   });
 });
 
@@ -240,24 +269,36 @@ describe('editing the teams of a saved match', () => {
     expect(selectBoard(await readState()).match.lineup).toEqual(preferences.board.match.lineup);
   });
 
-  it('keeps a score and a pitch that synced during the edit', async () => {
+  async function syncDuringEdit(remoteFields) {
     const { services, readState } = await renderApp({
       ...options,
       records: buildRecords(),
       tier: 'free',
     });
     await swapOwenWithPriya();
-    const remoteFields = { scoreA: 3, scoreB: 2, status: 'played', pitch: 'Old Rec' };
     const remoteMatch = services.server.getDocument('matches', MATCH_ID);
     await act(async () =>
       services.server.setDocument('matches', { ...remoteMatch, ...remoteFields, updatedAt: NOW }),
     );
     await advanceTime(100);
+    return { readState };
+  }
+
+  it('keeps a score and a pitch that synced during the edit', async () => {
+    const remoteFields = { scoreA: 3, scoreB: 2, status: 'played', pitch: 'Old Rec' };
+    const { readState } = await syncDuringEdit(remoteFields);
     await press('Save teams');
 
     const match = (await readState()).matches.get(MATCH_ID);
     expect(match).toMatchObject(remoteFields);
     expect(listNames(match.lineup.teamA)).toContain('Priya Shah');
+  });
+
+  it('keeps a pitch that synced before an undo', async () => {
+    const { readState } = await syncDuringEdit({ pitch: 'Old Rec' });
+    await press('Undo');
+    await press('Save teams');
+    expect((await readState()).matches.get(MATCH_ID).pitch).toBe('Old Rec');
   });
 
   it('asks before discarding an edit', async () => {

@@ -1,6 +1,13 @@
 import { DAY_MS } from '@/domain/dates';
 import { listLineupPlayers } from '@/domain/lineup';
-import { saveBoardMatch, selectBoard, startBoard, updateBoard } from '@/store/board';
+import {
+  resolveBoardMatch,
+  saveBoardMatch,
+  selectBoard,
+  startBoard,
+  updateBoard,
+} from '@/store/board';
+import { beginDeletion } from '@/store/deletion';
 import { deleteRecord, updateRecord } from '@/store/recordActions';
 import { findWarningsForSave } from '@/store/saveWarnings';
 
@@ -28,6 +35,11 @@ function openSquad(records = {}) {
 async function balance(app, request = {}) {
   await startBoard(app, { squadId: SQUAD_ID, playerIds, size: 4, ...request });
   return selectBoard(app.database.getState()).match;
+}
+
+async function balanceForDraft() {
+  const app = await openSquad({ matches: [draft] });
+  return { app, match: await balance(app, { details: { id: draft.id } }) };
 }
 
 describe('startBoard', () => {
@@ -102,13 +114,31 @@ describe('startBoard', () => {
   });
 });
 
+describe('resolveBoardMatch', () => {
+  const editDraft = (app, fields) => updateRecord(app.database, 'matches', draft.id, () => fields);
+
+  function resolveMatch(app) {
+    const state = app.database.getState();
+    return resolveBoardMatch(selectBoard(state), state.players, state.matches.get(draft.id));
+  }
+
+  it('merges an edit of the draft with an earlier edit of the board', async () => {
+    const { app, match } = await balanceForDraft();
+    await updateBoard(app.database, { ...match, pitch: 'Typed Park' });
+    await editDraft(app, { kickoff: NOW + DAY_MS });
+    expect(resolveMatch(app)).toMatchObject({ kickoff: NOW + DAY_MS, pitch: 'Typed Park' });
+  });
+
+  it('prefers an edit of the board to an earlier edit of the draft', async () => {
+    const { app, match } = await balanceForDraft();
+    await editDraft(app, { pitch: 'Old Rec' });
+    await updateBoard(app.database, { ...match, pitch: 'Typed Park' });
+    expect(resolveMatch(app).pitch).toBe('Typed Park');
+  });
+});
+
 describe('saveBoardMatch', () => {
   const listMatches = (app) => [...app.database.getState().matches.values()];
-
-  async function balanceForDraft() {
-    const app = await openSquad({ matches: [draft] });
-    return { app, match: await balance(app, { details: { id: draft.id } }) };
-  }
 
   it('stores one match for two concurrent calls', async () => {
     const app = await openSquad();
@@ -129,6 +159,14 @@ describe('saveBoardMatch', () => {
     const { app, match } = await balanceForDraft();
     await deleteRecord(app.database, 'matches', draft.id);
     const id = await saveBoardMatch(app.database, match);
+    expect(listMatches(app)).toMatchObject([{ id, lineup: match.lineup }]);
+  });
+
+  it('stores a new match while the deletion of the draft can be undone', async () => {
+    const { app, match } = await balanceForDraft();
+    const deletion = beginDeletion(app.database, ['matches'], draft.id);
+    const id = await saveBoardMatch(app.database, match);
+    await deletion.commit();
     expect(listMatches(app)).toMatchObject([{ id, lineup: match.lineup }]);
   });
 

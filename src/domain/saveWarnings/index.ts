@@ -90,9 +90,10 @@ export function findNewSaveWarnings(
   options: SaveWarningOptions,
   previousMatch: MatchInput | undefined,
 ): SaveWarning[] {
-  const previousWarnings = previousMatch
-    ? findSaveWarnings({ ...options, match: previousMatch })
-    : [];
+  // A draft's warnings were never confirmed for its teams, and its date may have passed since.
+  const completesDraft = previousMatch?.status === 'draft' && options.match.status !== 'draft';
+  const previousWarnings =
+    previousMatch && !completesDraft ? findSaveWarnings({ ...options, match: previousMatch }) : [];
   const newWarnings = findSaveWarnings(options).filter(
     (warning) =>
       !previousWarnings.some(

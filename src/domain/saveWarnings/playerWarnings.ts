@@ -19,7 +19,7 @@ import { formatList, toNameKey } from '../text';
 import { createLineupFix, listSubstitutes } from './fixes';
 import type { SaveWarning, WarningContext, WarningFix } from './types';
 
-function listNames({ getShortName }: WarningContext, slots: readonly OccupiedSlot[]): string {
+function formatNames({ getShortName }: WarningContext, slots: readonly OccupiedSlot[]): string {
   return formatList(slots.map(({ player }) => getShortName(player)));
 }
 
@@ -39,9 +39,9 @@ function findGoalkeeperFix(
   const move = findBestMove(lineup, goalkeepers, targets);
   if (!move) return null;
   const name = context.getShortName(move.player);
-  const link = goalkeepers[0]?.group === 'bench' ? 'in for' : 'with';
+  const preposition = goalkeepers[0]?.group === 'bench' ? 'in for' : 'with';
   const label = move.swappedPlayer
-    ? `Swap ${name} ${link} ${context.getShortName(move.swappedPlayer)}`
+    ? `Swap ${name} ${preposition} ${context.getShortName(move.swappedPlayer)}`
     : `Move ${name} to ${context.teams[side].name}`;
   return createLineupFix(context, label, move.lineup);
 }
@@ -58,7 +58,7 @@ export function findBenchedGoalkeepers(context: WarningContext): SaveWarning[] {
       subject: side,
       playerIds: listIds(goalkeepers),
       title: `${context.teams[side].name} have no goalkeeper`,
-      message: `${listNames(context, goalkeepers)} ${description} on the bench.`,
+      message: `${formatNames(context, goalkeepers)} ${description} on the bench.`,
       fix: findGoalkeeperFix(context, goalkeepers, side),
     }));
 }
@@ -76,7 +76,7 @@ export function findGoalkeepersOnOneSide(context: WarningContext): SaveWarning[]
       kind: 'goalkeepersOnOneSide',
       playerIds: listIds(goalkeepers),
       title: `${teams[side].name} have ${goalkeepers.length === 2 ? 'both' : 'all the'} goalkeepers`,
-      message: `${listNames(context, goalkeepers)} are together, and ${teams[otherSide].name} have none.`,
+      message: `${formatNames(context, goalkeepers)} are together, and ${teams[otherSide].name} have none.`,
       fix: findGoalkeeperFix(context, goalkeepers, otherSide),
     },
   ];

@@ -13,7 +13,7 @@ function isValidSize(size: number): boolean {
 }
 
 /** Returns the best single change that brings the sides closer to `targetCount` players each. */
-function findEveningStep(
+function findEqualisingStep(
   context: WarningContext,
   lineup: Lineup,
   longSide: Side,
@@ -38,7 +38,7 @@ function findEveningStep(
 }
 
 /** Evens the sides at the count nearest to the match size that the available players allow. */
-function findEveningFix(context: WarningContext, longSide: Side): WarningFix | null {
+function findEqualisingFix(context: WarningContext, longSide: Side): WarningFix | null {
   const { match } = context;
   const longCount = match.lineup[longSide].length;
   const shortCount = match.lineup[getOppositeSide(longSide)].length;
@@ -49,10 +49,10 @@ function findEveningFix(context: WarningContext, longSide: Side): WarningFix | n
   );
 
   const steps = [];
-  let step = findEveningStep(context, match.lineup, longSide, targetCount);
+  let step = findEqualisingStep(context, match.lineup, longSide, targetCount);
   while (step) {
     steps.push(step);
-    step = findEveningStep(context, step.lineup, longSide, targetCount);
+    step = findEqualisingStep(context, step.lineup, longSide, targetCount);
   }
   const lastStep = steps.at(-1);
   if (!lastStep || targetCount === 0) return null;
@@ -75,7 +75,7 @@ export function findUnevenSides(context: WarningContext): SaveWarning[] {
       severity: Math.abs(countA - countB),
       title: 'Uneven sides',
       message: `${teams.teamA.name} have ${formatCount(countA, 'player')} and ${teams.teamB.name} have ${countB}.`,
-      fix: findEveningFix(context, countA > countB ? 'teamA' : 'teamB'),
+      fix: findEqualisingFix(context, countA > countB ? 'teamA' : 'teamB'),
     },
   ];
 }

@@ -28,6 +28,7 @@ import { EmptySlot } from './EmptySlot';
 import { PlayerChip } from './PlayerChip';
 import { TeamHeading, TeamPanel } from './TeamPanel';
 import type { BoardDrag } from './useBoardDrag';
+import { useRenderWindow } from './useRenderWindow';
 
 const MOVE_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 const LIFTED_SCALE = 1.05;
@@ -89,6 +90,12 @@ export function LineupGrid({
 }: LineupGridProps) {
   const teams = useTeams(match);
   const movingCell = drag.source ?? selectedCell;
+  // The bench can hold nearly 200 players, so only those near the viewport are mounted.
+  const isInRenderWindow = useRenderWindow(drag.scrollOffset);
+  const renderedCells = layout.cells.filter(
+    (cell) =>
+      cell.group !== 'bench' || !cell.player || cell === movingCell || isInRenderWindow(cell.frame),
+  );
 
   function renderHeader(group: LineupGroup) {
     const key = `${group}-header`;
@@ -174,7 +181,7 @@ export function LineupGrid({
         {/* One flat list, in reading order, so that a key keeps its view across groups. */}
         {LINEUP_GROUPS.flatMap((group) => [
           renderHeader(group),
-          ...layout.cells.filter((cell) => cell.group === group).map(renderCell),
+          ...renderedCells.filter((cell) => cell.group === group).map(renderCell),
         ])}
       </View>
     </GestureDetector>

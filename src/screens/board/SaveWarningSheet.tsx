@@ -96,11 +96,11 @@ export function SaveWarningSheet({
     onClose();
   }
 
-  const problemCount = warnings.length === 1 ? '1 thing looks' : `${warnings.length} things look`;
+  const countLabel = warnings.length === 1 ? '1 thing looks' : `${warnings.length} things look`;
   return (
     <Sheet
       title={isClear ? 'All good' : 'Check before you save'}
-      subtitle={isClear ? 'This match is ready to save.' : `${problemCount} off with this match.`}
+      subtitle={isClear ? 'This match is ready to save.' : `${countLabel} off with this match.`}
       onClose={onClose}
       footer={
         <>

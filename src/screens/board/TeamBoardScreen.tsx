@@ -2,33 +2,31 @@ import { useMemo } from 'react';
 
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { BENCH_POLICIES } from '@/domain/benchPolicies';
-import { mapLineupGroups, toLineupPlayer } from '@/domain/lineup';
 import type { MatchInput } from '@/domain/records';
 import type { ScreenProps } from '@/navigation/routes';
 import { playSuccessHaptic } from '@/services/haptics';
 import { useApp, useDatabase } from '@/store/appContext';
-import { discardBoard, saveBoardMatch, selectBoard, updateBoard } from '@/store/board';
+import {
+  discardBoard,
+  resolveBoardMatch,
+  saveBoardMatch,
+  selectBoard,
+  updateBoard,
+  type Board,
+} from '@/store/board';
 
 import { NoTeamsScreen } from './NoTeamsScreen';
 import { TeamBoard } from './TeamBoard';
 import { useMatchEdits } from './useMatchEdits';
 
-interface BoardProps {
-  match: MatchInput;
-  navigation: ScreenProps<'TeamBoard'>['navigation'];
-}
+type NavigationProps = Pick<ScreenProps<'TeamBoard'>, 'navigation'>;
 
-function UnsavedBoard({ match: boardMatch, navigation }: BoardProps) {
+function UnsavedBoard({ board, navigation }: NavigationProps & { board: Board }) {
   const { database } = useApp();
   const players = useDatabase((state) => state.players);
-  const squad = useDatabase((state) => state.squads.get(boardMatch.squadId));
-  // Until the match is saved, it follows edits to its players.
-  const match = useMemo(() => {
-    const lineup = mapLineupGroups(boardMatch.lineup, (group) =>
-      group.map((player) => toLineupPlayer(players.get(player.id) ?? player)),
-    );
-    return { ...boardMatch, lineup };
-  }, [boardMatch, players]);
+  const draft = useDatabase((state) => state.matches.get(board.match.id));
+  const squad = useDatabase((state) => state.squads.get(board.match.squadId));
+  const match = useMemo(() => resolveBoardMatch(board, players, draft), [board, players, draft]);
 
   async function saveAndOpen(finalMatch: MatchInput, action?: 'score') {
     const matchId = await saveBoardMatch(database, finalMatch);
@@ -49,7 +47,10 @@ function UnsavedBoard({ match: boardMatch, navigation }: BoardProps) {
   );
 }
 
-function SavedMatchBoard({ match: storedMatch, navigation }: BoardProps) {
+function SavedMatchBoard({
+  storedMatch,
+  navigation,
+}: NavigationProps & { storedMatch: MatchInput }) {
   const { match, setMatch, saveMatch } = useMatchEdits(storedMatch);
 
   async function saveAndReturn(finalMatch: MatchInput, action?: 'score') {
@@ -71,11 +72,11 @@ function SavedMatchBoard({ match: storedMatch, navigation }: BoardProps) {
 
 export function TeamBoardScreen({ route, navigation }: ScreenProps<'TeamBoard'>) {
   const matchId = route.params?.matchId;
-  const match = useDatabase((state) =>
-    matchId ? state.matches.get(matchId) : selectBoard(state)?.match,
-  );
+  const board = useDatabase(selectBoard);
+  const match = useDatabase((state) => (matchId ? state.matches.get(matchId) : undefined));
+  if (!matchId && board)
+    return <UnsavedBoard key={board.match.id} board={board} navigation={navigation} />;
   if (matchId && !match) return <MissingRecordScreen noun="Match" />;
   if (!match || match.status === 'draft') return <NoTeamsScreen title="Teams" />;
-  const Board = matchId ? SavedMatchBoard : UnsavedBoard;
-  return <Board key={match.id} match={match} navigation={navigation} />;
+  return <SavedMatchBoard key={match.id} storedMatch={match} navigation={navigation} />;
 }

@@ -9,7 +9,7 @@ import { findHitArea, NO_CELL, type BoardLayout, type Cell, type Point } from '.
 import { isMousePrimary, useTouchScrollLock } from './pointer';
 import { useAutoScroll } from './useAutoScroll';
 
-const HOLD_DURATION_MS = 220;
+const LONG_PRESS_DURATION_MS = 220;
 const DRAG_SLOP = 8;
 const SCROLL_SLOP = 14;
 /** A browser follows the release of a drag with a click on the dragged cell. */
@@ -24,14 +24,16 @@ interface BoardDragOptions {
   onDrop(source: Cell, target: Cell): void;
 }
 
-/** A hold picks a player up, as does a sideways pull; a vertical swipe is left to the scroll view. */
+/** A long press or a horizontal pan starts a drag; the scroll view handles a vertical pan. */
 function createPanGestures() {
-  const pull = Gesture.Pan().withTestId('board-pull');
+  const immediatePan = Gesture.Pan().withTestId('board-pan');
   return [
-    Gesture.Pan().withTestId('board-hold').activateAfterLongPress(HOLD_DURATION_MS),
+    Gesture.Pan().withTestId('board-long-press').activateAfterLongPress(LONG_PRESS_DURATION_MS),
     isMousePrimary()
-      ? pull.minDistance(DRAG_SLOP)
-      : pull.activeOffsetX([-DRAG_SLOP, DRAG_SLOP]).failOffsetY([-SCROLL_SLOP, SCROLL_SLOP]),
+      ? immediatePan.minDistance(DRAG_SLOP)
+      : immediatePan
+          .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
+          .failOffsetY([-SCROLL_SLOP, SCROLL_SLOP]),
   ];
 }
 
@@ -45,17 +47,17 @@ export function useBoardDrag({ layout, boardTop, onPress, onDrop }: BoardDragOpt
   const isDragging = useSharedValue(false);
   const start = useSharedValue({ board: ORIGIN, screen: ORIGIN, scrollOffset: 0 });
   /** The pointer's movement on the screen. */
-  const travel = useSharedValue(ORIGIN);
+  const translation = useSharedValue(ORIGIN);
   const startY = useDerivedValue(() => boardTop + start.get().board.y - start.get().scrollOffset);
   const { scrollOffset, scrollViewProps } = useAutoScroll({
     isEnabled: sourceIndex !== NO_CELL,
     startY,
-    travel,
+    translation,
   });
   /** The pointer's movement on the board, which scrolls beneath it. */
   const displacement = useDerivedValue(() => ({
-    x: travel.get().x,
-    y: travel.get().y + scrollOffset.get() - start.get().scrollOffset,
+    x: translation.get().x,
+    y: translation.get().y + scrollOffset.get() - start.get().scrollOffset,
   }));
   useTouchScrollLock(isDragging);
 
@@ -103,7 +105,7 @@ export function useBoardDrag({ layout, boardTop, onPress, onDrop }: BoardDragOpt
           screen: { x: absoluteX, y: absoluteY },
           scrollOffset: scrollOffset.get(),
         });
-        travel.set(ORIGIN);
+        translation.set(ORIGIN);
       })
       .onStart(() => {
         'worklet';
@@ -115,7 +117,7 @@ export function useBoardDrag({ layout, boardTop, onPress, onDrop }: BoardDragOpt
       .onUpdate(({ absoluteX, absoluteY }) => {
         'worklet';
         const { screen } = start.get();
-        travel.set({ x: absoluteX - screen.x, y: absoluteY - screen.y });
+        translation.set({ x: absoluteX - screen.x, y: absoluteY - screen.y });
       })
       .onEnd(({ absoluteX, absoluteY }, isCompleted) => {
         'worklet';
@@ -134,6 +136,7 @@ export function useBoardDrag({ layout, boardTop, onPress, onDrop }: BoardDragOpt
   return {
     gesture: Gesture.Race(...gestures),
     scrollViewProps,
+    scrollOffset,
     displacement,
     source,
     target: source && hoveredCell?.group !== source.group ? hoveredCell : undefined,

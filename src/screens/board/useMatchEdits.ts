@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 
+import { getChangedFields } from '@/domain/changedFields';
 import type { MatchInput } from '@/domain/records';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useApp, useDatabase } from '@/store/appContext';
 import { updateRecord } from '@/store/recordActions';
-import { withCurrentNames } from '@/store/saveWarnings';
+import { resolvePlayerNames } from '@/store/saveWarnings';
 
 const EDITABLE_FIELDS = [
   'lineup',
@@ -15,13 +16,6 @@ const EDITABLE_FIELDS = [
   'teamBStyleId',
 ] as const;
 
-function getChangedFields(original: MatchInput, edited: MatchInput): Partial<MatchInput> {
-  const fields = EDITABLE_FIELDS.filter(
-    (field) => JSON.stringify(original[field]) !== JSON.stringify(edited[field]),
-  );
-  return Object.fromEntries(fields.map((field) => [field, edited[field]]));
-}
-
 /**
  * Holds unsaved edits of a stored match and guards them against leaving the screen. Only changed
  * fields are written, so a score or another field that syncs meanwhile is kept.
@@ -31,7 +25,7 @@ export function useMatchEdits(storedMatch: MatchInput) {
   const players = useDatabase((state) => state.players);
   const [changes, setChanges] = useState<Partial<MatchInput>>({});
   const original = useMemo(
-    () => withCurrentNames({ players }, storedMatch),
+    () => resolvePlayerNames({ players }, storedMatch),
     [players, storedMatch],
   );
   const match = useMemo(() => ({ ...original, ...changes }), [original, changes]);
@@ -39,7 +33,7 @@ export function useMatchEdits(storedMatch: MatchInput) {
   const allowExit = useUnsavedChangesGuard(hasChanges);
 
   async function saveMatch(edited: MatchInput) {
-    const changedFields = getChangedFields(original, edited);
+    const changedFields = getChangedFields(original, edited, EDITABLE_FIELDS);
     if (Object.keys(changedFields).length > 0)
       await updateRecord(database, 'matches', original.id, () => changedFields);
     allowExit();
@@ -49,7 +43,8 @@ export function useMatchEdits(storedMatch: MatchInput) {
     original,
     match,
     hasChanges,
-    setMatch: (edited: MatchInput) => setChanges(getChangedFields(original, edited)),
+    setMatch: (edited: MatchInput) =>
+      setChanges(getChangedFields(original, edited, EDITABLE_FIELDS)),
     saveMatch,
   };
 }

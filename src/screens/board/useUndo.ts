@@ -7,23 +7,26 @@ import { showErrorToast } from '@/components/toast';
  * can keep calling the instance that it captured.
  */
 export function useUndo<Value>(initialValue: Value, setValue: (value: Value) => unknown) {
-  const [versions, setVersions] = useState([initialValue]);
-  const previousValue = versions.at(-2);
-
-  function storeValue(value: Value) {
-    Promise.resolve(setValue(value)).catch(showErrorToast);
+  // A version keeps the `setValue` of its own render. A later one would compare it with newer stored
+  // data, and treat a field that has synced since as an edit to revert.
+  function createVersion(value: Value) {
+    return { applyValue: () => void Promise.resolve(setValue(value)).catch(showErrorToast) };
   }
 
+  const [versions, setVersions] = useState(() => [createVersion(initialValue)]);
+  const previousVersion = versions.at(-2);
+
   return {
-    canUndo: previousValue !== undefined,
+    canUndo: previousVersion !== undefined,
     changeValue(value: Value) {
-      setVersions((current) => [...current, value]);
-      storeValue(value);
+      const version = createVersion(value);
+      setVersions((current) => [...current, version]);
+      version.applyValue();
     },
     undoChange() {
-      if (previousValue === undefined) return;
+      if (!previousVersion) return;
       setVersions(versions.slice(0, -1));
-      storeValue(previousValue);
+      previousVersion.applyValue();
     },
   };
 }
