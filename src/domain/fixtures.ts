@@ -75,7 +75,7 @@ function isUpcoming(occurrence: Occurrence, now: number): boolean {
   return !isSkipped(occurrence) && status !== 'cancelled' && status !== 'played';
 }
 
-export function hasEnded({ kickoff }: Occurrence, now: number): boolean {
+export function hasEnded({ kickoff }: Pick<Occurrence, 'kickoff'>, now: number): boolean {
   return now >= kickoff + MATCH_DURATION_MS;
 }
 
