@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { rsvpAnswerSchema, type RsvpAnswer } from '@/domain/fields';
+import { rsvpAnswerSchema } from '@/domain/fields';
 import { visitorReplySchema, type VisitorReply } from '@/domain/publicApi';
+import { ANSWER_LABELS } from '@/domain/replies';
 
 import type { FailureReason } from '../api';
 import { useIsOnline } from '../useIsOnline';
 import { Icon } from './Icon';
 import { Notice } from './Notice';
-
-const ANSWER_LABELS: Record<RsvpAnswer, string> = { in: 'In', maybe: 'Maybe', out: 'Out' };
 
 const FAILURE_MESSAGES: Partial<Record<FailureReason, string>> = {
   offline: 'Your reply wasn’t sent. Check your connection and try again.',

@@ -1,8 +1,7 @@
 import dayjs from 'dayjs';
 
 import { toCalendarDate, toTimestamp } from './dates';
-
-const USUAL_KICKOFF_TIME = '19:00';
+import { DEFAULT_KICKOFF_TIME } from './limits';
 
 /**
  * Returns the kick-off to suggest when asking who is in: the next weekly repeat of `lastKickoff`
@@ -10,7 +9,7 @@ const USUAL_KICKOFF_TIME = '19:00';
  */
 export function suggestDraftKickoff(lastKickoff: number | undefined, now: number): number {
   if (lastKickoff === undefined) {
-    return toTimestamp(toCalendarDate(dayjs(now).add(1, 'day').valueOf()), USUAL_KICKOFF_TIME);
+    return toTimestamp(toCalendarDate(dayjs(now).add(1, 'day').valueOf()), DEFAULT_KICKOFF_TIME);
   }
   const elapsedWeekCount = Math.max(0, dayjs(now).diff(lastKickoff, 'week'));
   return dayjs(lastKickoff)

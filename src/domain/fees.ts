@@ -59,7 +59,7 @@ export function toPayerList(people: readonly Payer[], players: PlayerNames): Pay
 }
 
 /** Returns both teams, without the exempt players, and the extra payers. */
-export function listPayers(fee: FeeInput, match: FeeMatch, players: PlayerNames): Payer[] {
+function listPayers(fee: FeeInput, match: FeeMatch, players: PlayerNames): Payer[] {
   const { teamA, teamB } = match.lineup;
   const playing = [...teamA, ...teamB].filter(({ id }) => !fee.exemptPlayerIds.includes(id));
   return toPayerList([...playing, ...fee.extraPayers], players);

@@ -3,7 +3,7 @@ import { formatTime, toCalendarDate } from './dates';
 import type { HistoryLookups } from './history';
 import { getMatchState, getScore, getWinningSide, MATCH_STATE_LABELS } from './matchState';
 import type { Match } from './records';
-import { buildTeamSheet, type SheetPlayer } from './teamSheet';
+import { buildTeamSheet, formatSheetPlayer, type SheetPlayer } from './teamSheet';
 
 export const DELETED_SQUAD_NAME = 'Deleted squad';
 
@@ -29,7 +29,7 @@ interface CsvLookups extends HistoryLookups {
 }
 
 function formatPlayers(players: readonly SheetPlayer[]): string {
-  return players.map(({ name, isGoalkeeper }) => (isGoalkeeper ? `${name} (GK)` : name)).join(', ');
+  return players.map(formatSheetPlayer).join(', ');
 }
 
 function createRow(match: Match, lookups: CsvLookups, now: number): CsvCell[] {

@@ -8,6 +8,7 @@ export const DEFAULT_RATING = 5;
 export const MIN_TEAM_SIZE = 4;
 export const MAX_TEAM_SIZE = 11;
 export const DEFAULT_TEAM_SIZE = 5;
+export const DEFAULT_KICKOFF_TIME = '19:00';
 export const MAX_SCORE = 99;
 export const MAX_FEE_PENCE = 10_000_000;
 export const MAX_POOL_SIZE = 200;

@@ -2,12 +2,11 @@ import dayjs from 'dayjs';
 import * as z from 'zod';
 
 import { formatTime, toCalendarDate, toTimestamp } from './dates';
-import { MAX_TEAM_SIZE, MIN_TEAM_SIZE } from './limits';
+import { DEFAULT_KICKOFF_TIME, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from './limits';
 import { mapLineupGroups, toLineupPlayer, type Side } from './lineup';
 import { lineupSchema, matchSchema, type Lineup, type LineupPlayer, type Match } from './records';
 import { scoreTextsSchema } from './scoreText';
 
-const DEFAULT_KICKOFF_TIME = '19:00';
 /** How many weeks back to look for one without a match. */
 const MAX_SEARCH_WEEK_COUNT = 6;
 

@@ -28,6 +28,11 @@ export type TeamSheet = z.infer<typeof teamSheetSchema>;
 export type SheetTeam = TeamSheet['teamA'];
 export type SheetPlayer = SheetTeam['players'][number];
 
+/** Returns "Dev Patel (GK)" or "Sam Okafor". */
+export function formatSheetPlayer({ name, isGoalkeeper }: SheetPlayer): string {
+  return isGoalkeeper ? `${name} (GK)` : name;
+}
+
 /** Builds the source of every shared output: chat text, image, attachment and public page. */
 export function buildTeamSheet(
   match: MatchInput,

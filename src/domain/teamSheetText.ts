@@ -1,4 +1,4 @@
-import type { SheetPlayer, TeamSheet } from './teamSheet';
+import { formatSheetPlayer, type SheetPlayer, type TeamSheet } from './teamSheet';
 
 function formatHeadline({ status, teamA, teamB, scoreA, scoreB }: TeamSheet): string {
   if (status === 'draft') return 'Who’s in?';
@@ -8,10 +8,7 @@ function formatHeadline({ status, teamA, teamB, scoreA, scoreB }: TeamSheet): st
 
 function formatGroup(title: string, players: readonly SheetPlayer[]): string[] {
   if (players.length === 0) return [];
-  return [
-    title,
-    ...players.map(({ name, isGoalkeeper }) => `• ${name}${isGoalkeeper ? ' (GK)' : ''}`),
-  ];
+  return [title, ...players.map((player) => `• ${formatSheetPlayer(player)}`)];
 }
 
 const LINK_LABELS: Record<TeamSheet['status'], string> = {

@@ -7,7 +7,12 @@ import { Shirt } from '@/components/Shirt';
 import { Text, type TextProps } from '@/components/Text';
 import { formatDate, formatTime } from '@/domain/dates';
 import { computePitchLayout } from '@/domain/formation';
-import type { SheetPlayer, SheetTeam, TeamSheet } from '@/domain/teamSheet';
+import {
+  formatSheetPlayer,
+  type SheetPlayer,
+  type SheetTeam,
+  type TeamSheet,
+} from '@/domain/teamSheet';
 import { useNow } from '@/hooks/useNow';
 import { spacing, useTheme } from '@/theme';
 
@@ -30,9 +35,9 @@ function TeamHeading({ team }: { team: SheetTeam }) {
 function NameList({ players, align }: { players: SheetPlayer[]; align: 'left' | 'right' }) {
   return (
     <Column fill>
-      {players.map(({ name, isGoalkeeper }, index) => (
+      {players.map((player, index) => (
         <ImageText key={index} variant="captionStrong" align={align}>
-          {isGoalkeeper ? `${name} (GK)` : name}
+          {formatSheetPlayer(player)}
         </ImageText>
       ))}
     </Column>
