@@ -7,7 +7,7 @@ import { persistDeviceId, readVisitor, rememberReply } from './visitorStorage';
 
 export type MatchState =
   | { status: 'loading' }
-  | { status: 'loaded'; match: PublicMatch }
+  | { status: 'loaded'; match: PublicMatch; loadedAt: number }
   | { status: 'failed'; reason: FailureReason };
 
 export type MatchStore = ReturnType<typeof createMatchStore>;
@@ -15,6 +15,8 @@ export type MatchStore = ReturnType<typeof createMatchStore>;
 export function createMatchStore(slug: string) {
   const store = createStore<MatchState>(() => ({ status: 'loading' }));
   const setState = (state: MatchState) => store.setState(state, true);
+  const setMatch = (match: PublicMatch) =>
+    setState({ status: 'loaded', match, loadedAt: Date.now() });
   // A response is applied only if no later load or reply has superseded it.
   let version = 0;
 
@@ -24,7 +26,7 @@ export function createMatchStore(slug: string) {
     if (store.getState().status === 'failed') setState({ status: 'loading' });
     try {
       const match = await fetchMatch(slug, readVisitor().deviceId);
-      if (loadVersion === version) setState({ status: 'loaded', match });
+      if (loadVersion === version) setMatch(match);
     } catch (error) {
       const reason = getFailureReason(error);
       const keepsMatch = store.getState().status === 'loaded' && reason !== 'notShared';
@@ -40,7 +42,7 @@ export function createMatchStore(slug: string) {
       const match = await postOwnReply({ ...reply, slug, deviceId: persistDeviceId() }, hasReplied);
       rememberReply(slug, reply);
       version += 1;
-      setState({ status: 'loaded', match });
+      setMatch(match);
       return null;
     } catch (error) {
       const reason = getFailureReason(error);

@@ -1,4 +1,4 @@
-import { isAcceptingReplies, type PublicMatch } from '@/domain/publicApi';
+import { shouldAskForReplies, type PublicMatch } from '@/domain/publicApi';
 
 import type { MatchStore } from '../matchStore';
 import { DraftCard } from './DraftCard';
@@ -8,11 +8,18 @@ import { Pitch } from './Pitch';
 import { ReplyCard } from './ReplyCard';
 import { Scoreboard } from './Scoreboard';
 
-export function MatchView({ match, matchStore }: { match: PublicMatch; matchStore: MatchStore }) {
+interface MatchViewProps {
+  match: PublicMatch;
+  loadedAt: number;
+  matchStore: MatchStore;
+}
+
+export function MatchView({ match, loadedAt, matchStore }: MatchViewProps) {
   const { sheet } = match;
   const hasLineup = sheet.teamA.players.length + sheet.teamB.players.length > 0;
+  const isOpen = shouldAskForReplies(sheet, loadedAt);
 
-  if (sheet.status === 'cancelled') {
+  if (sheet.status === 'cancelled' || (!isOpen && !hasLineup)) {
     return (
       <>
         <Scoreboard sheet={sheet} />
@@ -36,7 +43,7 @@ export function MatchView({ match, matchStore }: { match: PublicMatch; matchStor
           )}
         </div>
         <div className="content-reply">
-          {isAcceptingReplies(sheet) ? (
+          {isOpen ? (
             <ReplyCard match={match} matchStore={matchStore} />
           ) : (
             <OutcomeCard sheet={sheet} />

@@ -1,3 +1,5 @@
+import type { ComponentProps } from 'react';
+
 import type { TeamSheet } from '@/domain/teamSheet';
 
 import { StatusSummary } from './StatusSummary';
@@ -12,23 +14,24 @@ function formatResult({ teamA, teamB, scoreA, scoreB }: TeamSheet) {
   );
 }
 
-/** Replaces the reply form once the match is played or called off. */
+function describeOutcome(sheet: TeamSheet): ComponentProps<typeof StatusSummary> {
+  if (sheet.status === 'cancelled') {
+    const message = 'The organiser called it off, so replies are closed.';
+    return { icon: 'out', title: 'This match is off', message };
+  }
+  if (sheet.status === 'played') {
+    const message = 'This match has been played, so replies are closed.';
+    return { icon: 'flag', title: formatResult(sheet), message };
+  }
+  const message = 'To reply for the next one, ask the organiser for its link.';
+  return { icon: 'flag', title: 'This match is over', message };
+}
+
+/** Replaces the reply form once the match has ended or is called off. */
 export function OutcomeCard({ sheet }: { sheet: TeamSheet }) {
   return (
     <section className="card">
-      {sheet.status === 'cancelled' ? (
-        <StatusSummary
-          icon="out"
-          title="This match is off"
-          message="The organiser called it off, so replies are closed."
-        />
-      ) : (
-        <StatusSummary
-          icon="flag"
-          title={formatResult(sheet)}
-          message="This match has been played, so replies are closed."
-        />
-      )}
+      <StatusSummary {...describeOutcome(sheet)} />
     </section>
   );
 }

@@ -13,7 +13,9 @@ export function Page({ matchStore }: { matchStore: MatchStore }) {
       {state.status === 'failed' && (
         <FailureView reason={state.reason} onRetry={() => void matchStore.loadMatch()} />
       )}
-      {state.status === 'loaded' && <MatchView match={state.match} matchStore={matchStore} />}
+      {state.status === 'loaded' && (
+        <MatchView match={state.match} loadedAt={state.loadedAt} matchStore={matchStore} />
+      )}
       <footer className="footer">
         Teams picked with <a href="/">Evensides</a>
       </footer>

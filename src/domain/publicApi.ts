@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
+import { hasEnded } from './fixtures';
 import { rsvpSchema, slugSchema } from './records';
-import { teamSheetSchema } from './teamSheet';
+import { teamSheetSchema, type TeamSheet } from './teamSheet';
 
 /** Hosting rewrites each path to the HTTP function of the same name. */
 export const PUBLIC_API_PATHS = {
@@ -68,6 +69,17 @@ export type RsvpRequest = z.infer<typeof rsvpRequestSchema>;
 export type PublicMatch = z.infer<typeof publicMatchSchema>;
 export type ReplyCounts = PublicMatch['replyCounts'];
 
-export function isAcceptingReplies({ status }: Pick<PublicMatch['sheet'], 'status'>): boolean {
+export function isAcceptingReplies({ status }: Pick<TeamSheet, 'status'>): boolean {
   return status === 'draft' || status === 'saved';
+}
+
+/**
+ * Many matches never get a score, so the screens also stop asking once the game has ended.
+ * Otherwise a visitor who opens the previous week's link replies to the wrong match.
+ */
+export function shouldAskForReplies(
+  match: Pick<TeamSheet, 'status' | 'kickoff'>,
+  now: number,
+): boolean {
+  return isAcceptingReplies(match) && !hasEnded(match, now);
 }

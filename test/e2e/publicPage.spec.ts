@@ -1,10 +1,12 @@
+import { DAY_MS } from '@/domain/dates';
+
 import {
   callFunctionAs,
   getAdminFirestore,
   HOSTING_URL,
   readOwnedDocuments,
 } from '../support/emulators';
-import { buildLineup, buildPlayers } from '../support/factories';
+import { buildLineup, buildPlayers, NOW } from '../support/factories';
 import { createSharedMatch, seedReplies } from '../support/sharedMatches';
 import { expect, test } from './support/fixtures';
 import { openPublicPage, sendReply } from './support/publicPage';
@@ -158,6 +160,13 @@ test('a played match shows the score and no form', async ({ page }) => {
 
   await expect(page.getByText('2 – 3')).toBeVisible();
   await expect(getHeading(page, 'Blues won')).toBeVisible();
+  await expect(page.getByLabel('Your name')).toHaveCount(0);
+});
+
+test('a match that has ended without a score shows no form', async ({ page }) => {
+  await openSharedMatch(page, { kickoff: NOW - 7 * DAY_MS });
+
+  await expect(getHeading(page, 'This match is over')).toBeVisible();
   await expect(page.getByLabel('Your name')).toHaveCount(0);
 });
 

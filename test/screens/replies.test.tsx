@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/domain/dates';
 import { ServerError } from '@/domain/serverApi';
 
 import {
@@ -7,6 +8,7 @@ import {
   buildPlayer,
   buildPlayers,
   buildRsvp,
+  NOW,
   PLAYER_NAMES,
 } from '../support/factories';
 import { buildMatchNight, buildReplyRecords, MATCH_ID } from '../support/matchNight';
@@ -89,6 +91,12 @@ describe('replies panel', () => {
     await press(/Turn on the link/);
 
     expect(screen.getByText('No replies yet')).toBeOnTheScreen();
+  });
+
+  test('a match that has ended without a score asks for no replies', async () => {
+    await renderReplies(buildMatchNight({ kickoff: NOW - DAY_MS }));
+
+    expect(screen.getByText('This match is over, so replies are closed.')).toBeOnTheScreen();
   });
 
   test('a guest is prompted to sign in', async () => {

@@ -1,13 +1,12 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { isAcceptingReplies } from '@/domain/publicApi';
 import type { Match } from '@/domain/records';
 import { useServerAccess } from '@/screens/sharing/useServerAccess';
 import { useShare } from '@/screens/sharing/useShare';
 import { useDatabase, useSession } from '@/store/appContext';
 
-export function NoRepliesCard({ match }: { match: Match }) {
+export function NoRepliesCard({ match, isOpen }: { match: Match; isOpen: boolean }) {
   const isGuest = useSession((state) => !state.account);
   const hasLink = useDatabase((state) => state.links.has(match.id));
   const { requestLink } = useServerAccess();
@@ -15,8 +14,8 @@ export function NoRepliesCard({ match }: { match: Match }) {
 
   function renderContent() {
     const common = { isCompact: true, icon: 'chatbubbles' } as const;
-    if (!isAcceptingReplies(match)) {
-      const reason = match.status === 'played' ? 'has been played' : 'was called off';
+    if (!isOpen) {
+      const reason = match.status === 'cancelled' ? 'was called off' : 'is over';
       return (
         <EmptyState
           {...common}

@@ -10,10 +10,11 @@ import { Text } from '@/components/Text';
 import { rsvpAnswerSchema, type RsvpAnswer } from '@/domain/fields';
 import { MAX_RSVP_COUNT } from '@/domain/limits';
 import { applyCurrentNames } from '@/domain/lineup';
-import { isAcceptingReplies } from '@/domain/publicApi';
+import { shouldAskForReplies } from '@/domain/publicApi';
 import type { Match } from '@/domain/records';
 import { ANSWER_LABELS, countReplies } from '@/domain/replies';
 import { formatList } from '@/domain/text';
+import { useNow } from '@/hooks/useNow';
 import { useServerAccess } from '@/screens/sharing/useServerAccess';
 import { useDatabase, useSession } from '@/store/appContext';
 import { selectDeclinedPlayerIds, selectResolvedReplies } from '@/store/replies';
@@ -76,7 +77,7 @@ export function RepliesPanel({ match }: { match: Match }) {
   const hasLink = useDatabase((state) => state.links.has(match.id));
   const needsConnection = useSession(({ account, isOnline }) => !!account && !isOnline);
   const { requestLink } = useServerAccess();
-  const isOpen = isAcceptingReplies(match);
+  const isOpen = shouldAskForReplies(match, useNow());
   const counts = countReplies(replies);
 
   return (
@@ -89,7 +90,11 @@ export function RepliesPanel({ match }: { match: Match }) {
           message="New replies will show when you’re back online."
         />
       )}
-      {replies.length === 0 ? <NoRepliesCard match={match} /> : <ReplyCounts counts={counts} />}
+      {replies.length === 0 ? (
+        <NoRepliesCard match={match} isOpen={isOpen} />
+      ) : (
+        <ReplyCounts counts={counts} />
+      )}
       {isOpen && replies.length > 0 && !hasLink && (
         <Notice
           icon="link"
@@ -103,7 +108,7 @@ export function RepliesPanel({ match }: { match: Match }) {
           message={`A match takes ${MAX_RSVP_COUNT} replies. Remove one to make room.`}
         />
       )}
-      {match.status === 'saved' && <DropOutNotice match={match} />}
+      {isOpen && <DropOutNotice match={match} />}
       {ANSWERS.filter((answer) => counts[answer] > 0).map((answer) => (
         <Section key={answer} title={`${ANSWER_LABELS[answer]} · ${counts[answer]}`}>
           <ListCard>

@@ -1,6 +1,7 @@
 import { readOwnedDocuments } from '../../support/emulators';
 import { buildMatchNight, MATCH_ID } from '../../support/matchNight';
 import { expect, test } from '../support/fixtures';
+import { openPublicPage } from '../support/publicPage';
 
 test('acceptance check 7: a visitor replies In as Sam, and Add to pool creates the player', async ({
   app,
@@ -20,7 +21,7 @@ test('acceptance check 7: a visitor replies In as Sam, and Add to pool creates t
   await app.tap('Replies', 'tab');
 
   const { page: visitorPage } = await createDevice();
-  await visitorPage.goto(url);
+  await openPublicPage(visitorPage, url);
   await visitorPage.getByLabel('Your name').fill('Sam');
   await visitorPage.getByRole('radio', { name: 'In', exact: true }).check();
   await visitorPage.getByRole('button', { name: 'Send reply' }).tap();

@@ -1,5 +1,7 @@
+import { DAY_MS } from '@/domain/dates';
+
 import { HOSTING_URL } from '../../support/emulators';
-import { PLAYER_NAMES } from '../../support/factories';
+import { NOW, PLAYER_NAMES } from '../../support/factories';
 import { createSharedMatch, seedReplies } from '../../support/sharedMatches';
 import { openPublicPage, sendReply } from '../support/publicPage';
 import type { Scenes } from '../support/scenes';
@@ -53,6 +55,7 @@ export const scenes: Scenes = {
   },
   full: ({ page }) => openMatch(page, { status: 'draft', size: 11, names: [] }, 60),
   'called-off': ({ page }) => openMatch(page, { status: 'cancelled' }),
+  ended: ({ page }) => openMatch(page, { status: 'draft', names: [], kickoff: NOW - DAY_MS }),
   loading: async ({ page }) => {
     await openWithResponse(page, () => {});
     await page.getByText('Loading the match').waitFor();

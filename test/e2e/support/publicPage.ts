@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
-/** Opens a public link and waits until the page has loaded the match or failed to. */
+import { NOW } from '../../support/factories';
+
+/** Opens a public link at `NOW` and waits until the page has loaded the match or failed to. */
 export async function openPublicPage(page: Page, url: string) {
+  await page.clock.setSystemTime(NOW);
   await page.goto(url);
   await page.locator('main:not([aria-busy])').waitFor();
 }
