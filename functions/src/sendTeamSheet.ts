@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { hasTeams } from '@/domain/matchState';
 import { ServerError } from '@/domain/serverApi';
 import { formatList } from '@/domain/text';
 
@@ -33,7 +34,7 @@ export const sendTeamSheet: CallableHandler<'sendTeamSheet'> = async (context, c
   }
   const snapshot = await getMatchReference(firestore, request.matchId).get();
   const match = requireOwnedMatch(snapshot, caller.id);
-  if (match.status === 'draft') {
+  if (!hasTeams(match)) {
     throw new ServerError('invalidRequest', 'Pick the teams before you email the team sheet.');
   }
 

@@ -99,6 +99,12 @@ describe('sendTeamSheet', () => {
   it.each([
     ['an unverified account', { emailVerified: false }, [createRecipient()], 'emailNotVerified'],
     ['a draft', { status: 'draft', names: [] }, [createRecipient()], 'invalidRequest'],
+    [
+      'a cancelled draft',
+      { status: 'cancelled', names: [] },
+      [createRecipient()],
+      'invalidRequest',
+    ],
     ['26 recipients', {}, Array.from({ length: 26 }, () => createRecipient()), 'invalidRequest'],
     ['a line break in an address', {}, ['a@example.com\r\nBcc: b@example.com'], 'invalidRequest'],
   ])('rejects %s', async (_, options, recipients, reason) => {

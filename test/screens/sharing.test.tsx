@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { EMPTY_LINEUP } from '@/domain/lineup';
 import { ServerError } from '@/domain/serverApi';
 
 import { buildSquad, SQUAD_ID } from '../support/factories';
@@ -66,6 +67,14 @@ describe('share sheet', () => {
       fileName: 'team-sheet-2027-01-14.png',
       base64Png: 'iVBORw0K',
     });
+  });
+
+  test('a cancelled draft offers no team sheet formats', async () => {
+    await openShareSheet({
+      records: buildMatchNight({ status: 'cancelled', lineup: EMPTY_LINEUP }),
+    });
+
+    expect(screen.queryByRole('button', { name: 'Picture' })).toBeNull();
   });
 
   test('a failure of the system share sheet is reported', async () => {

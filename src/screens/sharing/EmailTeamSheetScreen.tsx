@@ -3,6 +3,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
+import { hasTeams } from '@/domain/matchState';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { ScreenProps } from '@/navigation/routes';
 import { SignInRequiredScreen } from '@/screens/account/SignInRequiredScreen';
@@ -16,7 +17,7 @@ export function EmailTeamSheetScreen({ route }: ScreenProps<'EmailTeamSheet'>) {
   const goBack = useGoBack();
   if (!match) return <MissingRecordScreen noun="Match" />;
   if (isGuest) return <SignInRequiredScreen title={EMAIL_SCREEN_TITLE} />;
-  if (match.status !== 'draft') return <EmailTeamSheetForm match={match} />;
+  if (hasTeams(match)) return <EmailTeamSheetForm match={match} />;
 
   return (
     <Screen header={<StackHeader title={EMAIL_SCREEN_TITLE} />}>

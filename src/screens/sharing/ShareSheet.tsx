@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { openSheet } from '@/components/sheetStack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { hasTeams } from '@/domain/matchState';
 import type { Match } from '@/domain/records';
 import { useDatabase, useSession } from '@/store/appContext';
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -97,7 +98,7 @@ export function ShareSheet({ matchId, onClose }: { matchId: string; onClose(): v
         />
       }
     >
-      {!isDraft && <FormatTiles match={match} />}
+      {hasTeams(match) && <FormatTiles match={match} />}
       <PublicLinkCard matchId={matchId} />
     </Sheet>
   );
