@@ -1,3 +1,4 @@
+import { hasEnded } from './fixtures';
 import { getMatchState, getScore, getWinningSide } from './matchState';
 import type { Match } from './records';
 import { resolveTeams, type TeamAppearance } from './teamStyles';
@@ -32,8 +33,11 @@ export function takeMatchesSince(matches: readonly Match[], cutoff: number): rea
   return index === -1 ? matches : matches.slice(0, index);
 }
 
+/** Includes a draft whose game has ended, which needs its teams as well. */
 export function filterNeedingScore(matches: readonly Match[], now: number): Match[] {
-  return matches.filter((match) => getMatchState(match, now) === 'needsScore');
+  return matches.filter((match) =>
+    match.status === 'draft' ? hasEnded(match, now) : getMatchState(match, now) === 'needsScore',
+  );
 }
 
 /** Inserts an item before each local calendar month. `matches` is ordered newest first. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { getDeviceTimeZone } from '@/domain/dates';
-import { MATCH_DURATION_MS } from '@/domain/fixtures';
+import { hasEnded } from '@/domain/fixtures';
 import { EMPTY_LINEUP } from '@/domain/lineup';
 import { matchSchema, type Match, type MatchInput } from '@/domain/records';
 import { listPlayerIds } from '@/domain/replies';
@@ -38,7 +38,7 @@ export function selectOpenDraft(
 ): Match | undefined {
   let earliest: Match | undefined;
   for (const match of selectSquadMatches(state, squadId)) {
-    if (match.kickoff + MATCH_DURATION_MS <= now) break;
+    if (hasEnded(match, now)) break;
     if (match.status === 'draft') earliest = match;
   }
   return earliest;
@@ -48,7 +48,7 @@ function isSameGame(match: Match, { kickoff, fixtureId, fixtureDate }: DraftRequ
   if (match.status === 'cancelled' || match.status === 'played') return false;
   return fixtureId
     ? match.fixtureId === fixtureId && match.fixtureDate === fixtureDate
-    : match.kickoff === kickoff && match.status === 'draft';
+    : match.kickoff === kickoff;
 }
 
 function buildDraft(database: LocalDatabase, request: DraftRequest): Match {

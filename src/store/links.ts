@@ -15,6 +15,11 @@ export function selectLinkUrl(
   return link && `${websiteUrl}/m/${link.slug}`;
 }
 
+/** Returns the ids of the matches that have a link and a kick-off before `cutoff`. */
+export function listLinkIdsBefore({ links, matches }: DatabaseState, cutoff: number): string[] {
+  return [...links.keys()].filter((id) => (matches.get(id)?.kickoff ?? cutoff) < cutoff);
+}
+
 /** Throws "Needs connection" while offline, so that no request waits for its timeout. */
 export function requireConnection({ session }: AppContextValue): void {
   if (!session.store.getState().isOnline) throw createUnavailableError();

@@ -2,15 +2,13 @@ import { listLineupPlayers } from '@/domain/lineup';
 import { deriveStatus } from '@/domain/matchState';
 import type { Match, MatchInput } from '@/domain/records';
 
+import { beginDeletion, isDeleted } from './deletion';
 import type { LocalDatabase } from './localDatabase';
 import { updatePickState } from './pick';
-import { createDeleteChanges, saveRecord, updateRecord } from './recordActions';
+import { saveRecord, updateRecord } from './recordActions';
 import { getActiveSquad, saveDefaultSquad, setActiveSquad } from './squads';
 
 export type MatchChanges = Partial<Pick<MatchInput, 'kickoff' | 'pitch' | 'scoreA' | 'scoreB'>>;
-
-/** A fee has the id of its match. */
-const MATCH_COLLECTIONS = ['matches', 'fees'] as const;
 
 /** Returns `match` with `changes` and the status that they imply. */
 export function applyMatchChanges(match: MatchInput, changes: MatchChanges): MatchInput {
@@ -27,9 +25,11 @@ export function updateMatch(
   return updateRecord(database, 'matches', matchId, (match) => applyMatchChanges(match, changes));
 }
 
+/** The result of a draft that was deleted while the form was open becomes a new match. */
 export async function addPastMatch(database: LocalDatabase, match: MatchInput): Promise<void> {
   await saveDefaultSquad(database);
-  await saveRecord(database, 'matches', match);
+  const id = isDeleted(database, 'matches', match.id) ? database.services.createId() : match.id;
+  await saveRecord(database, 'matches', { ...match, id });
 }
 
 /** The line-up and score are kept, so reinstating restores the match as it was. */
@@ -43,28 +43,20 @@ export function setMatchCancelled(
   }));
 }
 
-/** Hides a match and its fee at once. Nothing is written until `commit`. */
+/** A fee has the id of its match, and is deleted with it. */
 export function beginMatchDeletion(database: LocalDatabase, matchId: string) {
-  function setHidden(isHidden: boolean) {
-    MATCH_COLLECTIONS.forEach((name) => database.setRecordHidden(name, matchId, isHidden));
-  }
-  setHidden(true);
-  return {
-    undo: () => setHidden(false),
-    // After a failed write, the match is visible again.
-    commit: () =>
-      database
-        .commitChanges(() =>
-          MATCH_COLLECTIONS.flatMap((name) => createDeleteChanges(database, name, [matchId])),
-        )
-        .finally(() => setHidden(false)),
-  };
+  return beginDeletion(database, ['matches', 'fees'], matchId);
 }
 
-/** Activates the squad of `match`, unless it was deleted, and returns the active squad's id. */
+/** Returns the squad of `match`, or the active squad when that one was deleted. */
+export function getMatchSquadId(database: LocalDatabase, { squadId }: Match): string {
+  return database.getState().squads.has(squadId) ? squadId : getActiveSquad(database).id;
+}
+
 async function activateMatchSquad(database: LocalDatabase, match: Match): Promise<string> {
-  if (database.getState().squads.has(match.squadId)) await setActiveSquad(database, match.squadId);
-  return getActiveSquad(database).id;
+  const squadId = getMatchSquadId(database, match);
+  await setActiveSquad(database, squadId);
+  return squadId;
 }
 
 /** Returns the fields that a match keeps from the draft that it completes. */

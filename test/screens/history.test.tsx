@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { KickoffFields } from '@/components/KickoffFields';
 import { LONG_TIMEOUT_MS } from '@/components/ToastHost';
 import { DAY_MS } from '@/domain/dates';
 import { EMPTY_LINEUP } from '@/domain/lineup';
 
-import { buildFixture, buildMatch } from '../support/factories';
+import { buildFixture, buildLink, buildMatch } from '../support/factories';
 import { buildMatchRecords, LAST_KICKOFF, MATCH_ID } from '../support/history';
 import {
   advanceTime,
@@ -14,6 +15,7 @@ import {
   press,
   renderApp,
 } from '../support/renderApp';
+import { createSharingServices } from '../support/sharingServices';
 
 const WEEK_MS = 7 * DAY_MS;
 const PLAYED = { scoreA: 3, scoreB: 2 };
@@ -84,6 +86,22 @@ describe('Matches', () => {
     expect(listCardLabels()).toEqual([expect.stringMatching(/^Fri 8 Jan/)]);
   });
 
+  test('the Needs score filter lists a draft whose game has ended', async () => {
+    await openMatches([{ kickoff: LAST_KICKOFF + DAY_MS, ...DRAFT }, DRAFT]);
+    await press('Needs score · 1', 'checkbox');
+    expect(listCardLabels()).toEqual([expect.stringMatching(/^Fri 8 Jan/)]);
+  });
+
+  test('a search does not outlive its field when the last match is deleted', async () => {
+    await openMatches();
+    await press('Search matches');
+    await enterText('Player, team or pitch', 'Wembley');
+    await navigateTo('MatchDetail', { matchId: MATCH_ID });
+    await chooseOption(/Delete match/);
+    await press('Undo');
+    expect(listCardLabels()).toHaveLength(1);
+  });
+
   test('a match of a deleted squad is listed only under all squads', async () => {
     await openMatches([{ squadId: 'deleted-squad' }]);
     expect(listCardLabels()).toHaveLength(1);
@@ -96,6 +114,17 @@ describe('Matches', () => {
     await openMatches([{ kickoff: OLD_KICKOFF }, { kickoff: OLD_KICKOFF - WEEK_MS }]);
     expect(listCardLabels()).toHaveLength(1);
     expect(screen.getByText('2 older matches hidden')).toBeOnTheScreen();
+  });
+
+  test('the links of hidden matches can be revoked without the others', async () => {
+    const records = buildMatchRecords(PLAYED);
+    records.matches.push(buildMatch({ ...DRAFT, id: 'hidden', kickoff: OLD_KICKOFF }));
+    const links = [MATCH_ID, 'hidden'].map((id) => buildLink({ id }));
+    const services = createSharingServices({ records: { ...records, links } });
+    await renderApp({ services, route: 'Matches' });
+    await press('Turn off 1 old link');
+    await press('Turn off');
+    expect(services.server.listDocuments('links', 'account-1')).toMatchObject([{ id: MATCH_ID }]);
   });
 
   test('the paid tier lists old matches', async () => {
@@ -232,6 +261,16 @@ describe('Match Detail', () => {
     await press(/Pick these players again/);
     expect(getRouteName()).toBe('Pick');
     expect(screen.getByText('11 players ticked')).toBeOnTheScreen();
+  });
+
+  test('adding the score of a draft that moved into the past asks for its teams', async () => {
+    const { readMatch } = await openDetail({ ...DRAFT, kickoff: LAST_KICKOFF + WEEK_MS });
+    await chooseOption(/Edit date/);
+    await act(async () => screen.UNSAFE_getByType(KickoffFields).props.onChange(LAST_KICKOFF));
+    await press('Save');
+    await press('Add the score');
+    expect(getRouteName()).toBe('PastMatch');
+    expect(await readMatch()).toMatchObject({ status: 'draft', kickoff: LAST_KICKOFF });
   });
 
   test('an upcoming draft leads to Pick', async () => {

@@ -65,6 +65,14 @@ describe('createLinkedDraft', () => {
     expect(server.listDocuments('matches', draft.ownerId)).toMatchObject([{ status: 'saved' }]);
   });
 
+  test('links the saved match at the chosen kick-off instead of adding a draft', async () => {
+    const app = await openApp(buildMatchNight(chosenKickoff));
+
+    await createLinkedDraft(app, chosenKickoff);
+
+    expect(listMatches(app)).toMatchObject([{ id: MATCH_ID, status: 'saved' }]);
+  });
+
   test('leaves no draft when the link fails', async () => {
     const app = await openApp(records);
     failNextLink(app);

@@ -2,6 +2,7 @@ import { EMPTY_LINEUP } from '@/domain/lineup';
 import { NO_SCORE } from '@/domain/matchState';
 import { LocalDatabase } from '@/store/localDatabase';
 import {
+  addPastMatch,
   beginMatchDeletion,
   pickPlayersAgain,
   preparePickForDraft,
@@ -107,6 +108,14 @@ describe('deletion', () => {
     await expect(beginMatchDeletion(database, MATCH_ID).commit()).rejects.toThrow('Couldn’t save');
     expect(countRecords(database.getState())).toEqual([1, 1]);
   });
+});
+
+test('the result of a draft that was deleted meanwhile is stored as a new match', async () => {
+  const { database, getMatch } = await openMatch({ status: 'draft' });
+  const completedDraft = { ...getMatch(), ...PLAYED, status: 'played' };
+  await deleteRecord(database, 'matches', MATCH_ID);
+  await addPastMatch(database, completedDraft);
+  expect([...database.getState().matches.values()]).toMatchObject([PLAYED]);
 });
 
 describe('picking from a match', () => {

@@ -3,7 +3,7 @@ import { Icon } from '@/components/Icon';
 import { layoutStyles, Row } from '@/components/layout';
 import { openSheet } from '@/components/sheetStack';
 import { Touchable } from '@/components/Touchable';
-import { MATCH_DURATION_MS } from '@/domain/fixtures';
+import { hasEnded } from '@/domain/fixtures';
 import type { Match } from '@/domain/records';
 import { useNow } from '@/hooks/useNow';
 import { ShareSheet } from '@/screens/sharing/ShareSheet';
@@ -15,8 +15,7 @@ import type { MatchActions } from './useMatchActions';
 export function MatchFooter({ match, actions }: { match: Match; actions: MatchActions }) {
   const styles = useStyles();
   const { shareTeamSheet } = useShare();
-  const isOver = useNow() > match.kickoff + MATCH_DURATION_MS;
-  const draftAction = isOver ? actions.completeDraft : actions.pickTeams;
+  const draftAction = hasEnded(match, useNow()) ? actions.completeDraft : actions.pickTeams;
   return (
     <Row>
       {match.status === 'draft' ? (

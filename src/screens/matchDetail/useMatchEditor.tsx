@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { confirmAction } from '@/components/confirmAction';
 import { KickoffSheet, type KickoffDetails } from '@/components/KickoffSheet';
 import { openSheet } from '@/components/sheetStack';
 import { showToast } from '@/components/toast';
 import { FREE_HISTORY_MONTHS } from '@/domain/limits';
-import { getScore, NO_SCORE, type Score } from '@/domain/matchState';
+import { getScore, hasTeams, NO_SCORE, type Score } from '@/domain/matchState';
 import type { Match, MatchInput } from '@/domain/records';
 import { useHistoryCutoff } from '@/hooks/useHistoryCutoff';
 import { useSaveWarnings } from '@/screens/board/useSaveWarnings';
@@ -32,6 +34,7 @@ function confirmHiddenKickoff(): Promise<boolean> {
 /** Returns functions that open the score and kick-off sheets of `match`. */
 export function useMatchEditor(match: Match) {
   const { database } = useApp();
+  const navigation = useNavigation();
   const saveWithWarnings = useSaveWarnings();
   const cutoff = useHistoryCutoff();
   const getStoredMatch = () => database.getState().matches.get(match.id) ?? match;
@@ -49,9 +52,17 @@ export function useMatchEditor(match: Match) {
       },
       onEdit(nextField, fixedMatch) {
         if (nextField === field) return;
-        openEditor({ field: nextField, changes: includeFixes(fixedMatch), closeSheets });
+        const nextEdit = { field: nextField, changes: includeFixes(fixedMatch), closeSheets };
+        const needsTeams = nextField === 'score' && !hasTeams(fixedMatch);
+        return needsTeams ? completeDraft(nextEdit) : openEditor(nextEdit);
       },
     });
+  }
+
+  /** A score without teams would count for nobody, so the past-match form takes both. */
+  async function completeDraft({ changes }: Edit) {
+    await updateMatch(database, match.id, changes);
+    navigation.navigate('PastMatch', { draftId: match.id });
   }
 
   async function submitScore(edit: Edit, score: Score | null) {

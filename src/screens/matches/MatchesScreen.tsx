@@ -5,14 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Column } from '@/components/layout';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { scrollProps } from '@/components/ScrollArea';
 import { SkeletonList } from '@/components/Skeleton';
 import { TabHeader } from '@/components/TabHeader';
 import { formatMatchCount, type HistoryItem } from '@/domain/history';
-import { FREE_HISTORY_MONTHS } from '@/domain/limits';
 import { formatCount } from '@/domain/text';
+import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
 import { useIsAwaitingFirstSync } from '@/hooks/useIsAwaitingFirstSync';
 import { ReminderBanner } from '@/screens/reminders/ReminderBanner';
 import { useApp } from '@/store/appContext';
@@ -20,6 +19,8 @@ import { setActiveSquad, useActiveSquad } from '@/store/squads';
 import { spacing } from '@/theme';
 
 import { FilterBar } from './FilterBar';
+import { HiddenLinksButton } from './HiddenLinksButton';
+import { HiddenMatchesNotice } from './HiddenMatchesNotice';
 import { NoMatches, NoResults } from './HistoryEmptyStates';
 import { HistoryRow } from './HistoryRow';
 import { HistorySummaryCard } from './HistorySummaryCard';
@@ -44,22 +45,9 @@ function MatchesHeader({ subtitle }: { subtitle: string }) {
   );
 }
 
-function HiddenMatchesNotice({ hiddenCount }: { hiddenCount: number }) {
-  const navigation = useNavigation();
-  return (
-    <Notice
-      icon="lock-closed"
-      title={`${formatCount(hiddenCount, 'older match', 'older matches')} hidden`}
-      message={`The free plan shows ${FREE_HISTORY_MONTHS} months. Older matches are kept and still count in records.`}
-      action={{ label: 'See your full history', onPress: () => navigation.navigate('Upgrade') }}
-    />
-  );
-}
-
-export function MatchesScreen() {
+function MatchHistory() {
   const { database } = useApp();
   const activeSquad = useActiveSquad();
-  const isAwaitingFirstSync = useIsAwaitingFirstSync();
   const [isAllSquads, setIsAllSquads] = useState(false);
   const [isNeedsScoreOnly, setIsNeedsScoreOnly] = useState(false);
   const [query, setQuery] = useState('');
@@ -80,15 +68,6 @@ export function MatchesScreen() {
   async function selectSquad(nextSquadId: string | undefined) {
     setIsAllSquads(nextSquadId === undefined);
     if (nextSquadId !== undefined) await setActiveSquad(database, nextSquadId);
-  }
-
-  if (history.totalCount === 0) {
-    return (
-      <Screen header={<MatchesHeader subtitle="Line-ups and scores" />}>
-        <ReminderBanner />
-        {isAwaitingFirstSync ? <SkeletonList /> : <NoMatches />}
-      </Screen>
-    );
   }
 
   const subtitle =
@@ -119,6 +98,7 @@ export function MatchesScreen() {
           <Column gap="sm" style={styles.listHeader}>
             <ReminderBanner />
             {hiddenCount > 0 && <HiddenMatchesNotice hiddenCount={hiddenCount} />}
+            <HiddenLinksButton />
             {matches.length > 0 && <HistorySummaryCard matches={matches} summary={summary} />}
           </Column>
         }
@@ -131,6 +111,18 @@ export function MatchesScreen() {
           />
         }
       />
+    </Screen>
+  );
+}
+
+export function MatchesScreen() {
+  const hasMatches = useFocusedDatabase((state) => state.matches.size > 0);
+  const isAwaitingFirstSync = useIsAwaitingFirstSync();
+  if (hasMatches) return <MatchHistory />;
+  return (
+    <Screen header={<MatchesHeader subtitle="Line-ups and scores" />}>
+      <ReminderBanner />
+      {isAwaitingFirstSync ? <SkeletonList /> : <NoMatches />}
     </Screen>
   );
 }

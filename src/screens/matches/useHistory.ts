@@ -48,7 +48,6 @@ export function useHistory({ squadId, isNeedsScoreOnly, query }: HistoryFilters)
 
   return {
     ...results,
-    totalCount,
     otherSquadCount: totalCount - squadMatches.length,
     hiddenCount: squadMatches.length - visibleMatches.length,
     needsScoreCount: unscoredMatches.length,

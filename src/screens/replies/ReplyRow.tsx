@@ -18,9 +18,9 @@ import { useTeams } from '@/hooks/useTeams';
 import { navigationRef } from '@/navigation/navigationRef';
 import { useApp } from '@/store/appContext';
 import { requireConnection } from '@/store/links';
+import { getMatchSquadId } from '@/store/matches';
 import { PlayerLimitError } from '@/store/players';
 import { addReplyToPool, assignReply, removeReply } from '@/store/replies';
-import { getActiveSquad } from '@/store/squads';
 
 import { ReplySheet } from './ReplySheet';
 
@@ -52,15 +52,9 @@ export function ReplyRow({ reply, match, onChange }: ReplyRowProps) {
   const { displayName } = reply;
   const needsChoice = reply.kind === 'ambiguous' || reply.isRepeated;
 
-  function getSquadId(): string {
-    return database.getState().squads.has(match.squadId)
-      ? match.squadId
-      : getActiveSquad(database).id;
-  }
-
   async function addToPool() {
     try {
-      const playerId = await addReplyToPool(app, reply, getSquadId());
+      const playerId = await addReplyToPool(app, reply, getMatchSquadId(database, match));
       showToast({
         message: `${displayName} added, rated ${DEFAULT_RATING}`,
         action: {
@@ -98,7 +92,7 @@ export function ReplyRow({ reply, match, onChange }: ReplyRowProps) {
     openSheet((close) => (
       <ReplySheet
         reply={reply}
-        squadId={getSquadId()}
+        squadId={getMatchSquadId(database, match)}
         onAssign={assignPlayer}
         onAdd={addToPool}
         onRemove={confirmAndRemove}

@@ -1,35 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/layout';
 import { MatchCard } from '@/components/MatchCard';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { scrollProps } from '@/components/ScrollArea';
 import { SectionHeader } from '@/components/Section';
+import { takeMatchesSince } from '@/domain/history';
 import type { Match } from '@/domain/records';
-import { formatCount } from '@/domain/text';
-import { getHistoryCutoff } from '@/domain/tiers';
-import { useNow } from '@/hooks/useNow';
-import { useDatabase } from '@/store/appContext';
-import { selectTier } from '@/store/selectors';
+import { useHistoryCutoff } from '@/hooks/useHistoryCutoff';
+import { HiddenMatchesNotice } from '@/screens/matches/HiddenMatchesNotice';
 import { spacing } from '@/theme';
 
 interface MatchListScreenProps extends PropsWithChildren {
   header: ReactNode;
+  /** Newest first. */
   matches: readonly Match[];
 }
 
 /** A screen of figures (`children`) above the matches that they are derived from. */
 export function MatchListScreen({ header, matches, children }: MatchListScreenProps) {
-  const navigation = useNavigation();
-  const cutoff = getHistoryCutoff(useDatabase(selectTier), useNow());
-  const visibleMatches = useMemo(
-    () => matches.filter(({ kickoff }) => kickoff >= cutoff),
-    [matches, cutoff],
-  );
+  const cutoff = useHistoryCutoff();
+  const visibleMatches = useMemo(() => takeMatchesSince(matches, cutoff), [matches, cutoff]);
   const hiddenCount = matches.length - visibleMatches.length;
   return (
     <Screen header={header} isScrollable={false}>
@@ -53,14 +46,7 @@ export function MatchListScreen({ header, matches, children }: MatchListScreenPr
           </Column>
         }
         ListFooterComponent={
-          hiddenCount > 0 ? (
-            <Notice
-              icon="lock-closed"
-              title={`${formatCount(hiddenCount, 'older match', 'older matches')} hidden`}
-              message="Older matches are kept, and count in the figures above."
-              action={{ label: 'Upgrade', onPress: () => navigation.navigate('Upgrade') }}
-            />
-          ) : null
+          hiddenCount > 0 ? <HiddenMatchesNotice hiddenCount={hiddenCount} /> : null
         }
       />
     </Screen>

@@ -2,7 +2,13 @@ import { DAY_MS } from '@/domain/dates';
 import { EMPTY_LINEUP } from '@/domain/lineup';
 import { NO_SCORE } from '@/domain/matchState';
 
-import { buildFee, buildMatch, buildSquad, buildTeamStyle } from '../../support/factories';
+import {
+  buildFee,
+  buildLink,
+  buildMatch,
+  buildSquad,
+  buildTeamStyle,
+} from '../../support/factories';
 import { buildMatchRecords, LAST_KICKOFF, MATCH_ID } from '../../support/history';
 import { buildSeason } from '../../support/season';
 import type { Scenes } from '../support/scenes';
@@ -54,6 +60,11 @@ export const scenes: Scenes = {
   states: ({ app }) => app.openAsGuest({ records: buildEveryState(), path: '/matches' }),
   'free-limit': ({ app }) =>
     app.openAsGuest({ records: buildSeason({ matchCount: 20 }), path: '/matches' }),
+  async 'hidden-links'({ app }) {
+    const records = buildSeason({ matchCount: 16 });
+    const links = records.matches.map(({ id }) => buildLink({ id }));
+    await app.openAsOrganiser({ records: { ...records, links }, path: '/matches' });
+  },
   'long-names': ({ app }) => app.openAsGuest({ records: buildLongNames(11), path: '/matches' }),
   async 'no-results'({ app, page }) {
     await app.openAsGuest({ records: buildSeason(), path: '/matches' });
