@@ -45,6 +45,11 @@ function addDays(calendarDate: string, dayCount: number): string {
   return toUtcDate(Date.parse(calendarDate) + dayCount * DAY_MS);
 }
 
+/** Returns 0 for a Sunday. */
+export function getWeekday(calendarDate: string): number {
+  return new Date(calendarDate).getUTCDay();
+}
+
 /** A match below both bounds affects neither an upcoming occurrence nor a reminder. */
 export function getRecentBounds(now: number): { kickoff: number; fixtureDate: string } {
   return { kickoff: now - LOOKBACK_MS, fixtureDate: toUtcDate(now - LOOKBACK_MS) };
@@ -107,7 +112,7 @@ export function listOccurrences(
   upcomingCount: number,
 ): Occurrence[] {
   const startDate = getRecentBounds(schedule.now).fixtureDate;
-  let date = addDays(startDate, (fixture.weekday - new Date(startDate).getUTCDay() + 7) % 7);
+  let date = addDays(startDate, (fixture.weekday - getWeekday(startDate) + 7) % 7);
   const occurrences: Occurrence[] = [];
   for (let count = 0; count < upcomingCount; date = addDays(date, 7)) {
     const occurrence = getOccurrence(fixture, date, schedule);

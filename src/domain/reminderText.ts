@@ -1,5 +1,5 @@
 import type { ReminderJob } from './reminders';
-import { formatCount } from './text';
+import { formatCount, joinDetails } from './text';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -12,10 +12,6 @@ interface ReminderLabels {
   squadName: string | undefined;
   /** The kick-off as the reader should see it when the job fires, such as "Tonight, 19:00". */
   kickoffLabel: string;
-}
-
-export function joinDetails(details: readonly (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function formatReminderTitle({ kind, hasTeams }: ReminderJob): string {

@@ -56,3 +56,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** Joins the non-empty `details` as "A · B". */
+export function joinDetails(details: readonly (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

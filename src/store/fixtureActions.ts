@@ -5,7 +5,7 @@ import type { Fixture, RecordInput } from '@/domain/records';
 import { toMatchDetails } from './fixtures';
 import type { LocalDatabase } from './localDatabase';
 import { selectPickState, updatePickState } from './pick';
-import { deleteRecord, saveRecord, updateRecord } from './recordActions';
+import { saveRecord, updateRecord } from './recordActions';
 import { saveDefaultSquad, setActiveSquad } from './squads';
 
 export type FixtureFields = Omit<RecordInput<Fixture>, 'id' | 'timeZone' | 'skippedDates'>;
@@ -19,14 +19,9 @@ export async function pickTeamFor(database: LocalDatabase, occurrence: Occurrenc
   ]);
 }
 
-/** Removes the details that Pick took from `fixture`: of one `date`, or by default of any. */
-export async function clearPickDetails(
-  database: LocalDatabase,
-  { id, squadId }: Fixture,
-  date?: string,
-) {
-  const { details } = selectPickState(database.getState(), squadId);
-  if (details?.fixtureId === id && (date === undefined || details.fixtureDate === date)) {
+/** Removes the details that Pick took from a fixture. */
+export async function clearPickDetails(database: LocalDatabase, { id, squadId }: Fixture) {
+  if (selectPickState(database.getState(), squadId).details?.fixtureId === id) {
     await updatePickState(database, squadId, { details: null });
   }
 }
@@ -51,6 +46,7 @@ export async function editFixture(
     ...fields,
     timeZone: fields.kickoffTime === current.kickoffTime ? current.timeZone : getDeviceTimeZone(),
   }));
+  // The size may have changed, and only Pick Team applies it.
   await clearPickDetails(database, fixture);
 }
 
@@ -63,18 +59,4 @@ export async function setOccurrenceSkipped(
   await updateRecord(database, 'fixtures', fixture.id, ({ skippedDates }) => ({
     skippedDates: updateSkippedDates(skippedDates, { date, isSkipped, now }),
   }));
-  await clearPickDetails(database, fixture, date);
-}
-
-/** Hides the fixture at once; nothing is written until `commit`. Its matches are kept. */
-export async function beginFixtureDeletion(database: LocalDatabase, fixture: Fixture) {
-  const setHidden = (isHidden: boolean) =>
-    database.setRecordHidden('fixtures', fixture.id, isHidden);
-  await clearPickDetails(database, fixture);
-  setHidden(true);
-  return {
-    undo: () => setHidden(false),
-    // After a failed write, the fixture is visible again.
-    commit: () => deleteRecord(database, 'fixtures', fixture.id).finally(() => setHidden(false)),
-  };
 }

@@ -10,11 +10,10 @@ import {
 import type { MatchInput } from '@/domain/records';
 
 import type { DatabaseState } from './databaseState';
-import { selectPickState } from './pick';
 
 type ScheduleRecords = Pick<DatabaseState, 'fixtures' | 'matches'>;
 
-export type FixtureMatchDetails = Partial<Pick<MatchInput, 'id'>> &
+type FixtureMatchDetails = Partial<Pick<MatchInput, 'id'>> &
   Pick<
     MatchInput,
     'kickoff' | 'pitch' | 'teamAStyleId' | 'teamBStyleId' | 'fixtureId' | 'fixtureDate'
@@ -75,14 +74,4 @@ export function toMatchDetails({ fixture, date, kickoff, match }: Occurrence): F
     fixtureId: fixture.id,
     fixtureDate: date,
   };
-}
-
-/** Tests whether Pick is prefilled from the given week of a fixture. */
-export function selectIsPicking(
-  state: DatabaseState,
-  week: Pick<MatchInput, 'squadId' | 'fixtureId' | 'fixtureDate'>,
-): boolean {
-  const { details } = selectPickState(state, week.squadId);
-  if (!details?.fixtureId) return false;
-  return details.fixtureId === week.fixtureId && details.fixtureDate === week.fixtureDate;
 }

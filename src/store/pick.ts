@@ -1,19 +1,22 @@
 import * as z from 'zod';
 
-import { isTombstone } from '@/domain/collections';
-import { DAY_MS } from '@/domain/dates';
+import { HOUR_MS } from '@/domain/dates';
 import { UserFacingError } from '@/domain/errors';
 import { idSchema, teamSizeSchema } from '@/domain/fields';
+import { getWeekday, isPicked, isSkipped } from '@/domain/fixtures';
 import { DEFAULT_TEAM_SIZE, MAX_POOL_SIZE } from '@/domain/limits';
-import { matchSchema, type Match, type Player } from '@/domain/records';
+import { matchSchema, type Match, type MatchInput, type Player } from '@/domain/records';
 
 import type { MatchDetails } from './board';
 import type { DatabaseState } from './databaseState';
+import { findOccurrence, toMatchDetails } from './fixtures';
 import type { LocalDatabase } from './localDatabase';
 import { memoizeByIdentity } from './memoize';
 import { setSquadMembership } from './players';
 import { definePreference } from './preferences';
 import { selectSquadPlayers } from './selectors';
+
+const DETAILS_EXPIRY_AFTER_KICKOFF_MS = 12 * HOUR_MS;
 
 const detailsSchema = matchSchema
   .pick({
@@ -72,18 +75,45 @@ export function selectPickState(state: DatabaseState, squadId: string): PickStat
   return hasTeams ? removeDetails(pick) : pick;
 }
 
-/** Returns the details for Balance, or null when their match is deleted or half a day in the past. */
+/** Tests whether Pick is prefilled from the given week of a fixture. */
+export function selectIsPicking(
+  state: DatabaseState,
+  week: Pick<MatchInput, 'squadId' | 'fixtureId' | 'fixtureDate'>,
+): boolean {
+  const { details } = selectPickState(state, week.squadId);
+  if (!details?.fixtureId) return false;
+  return details.fixtureId === week.fixtureId && details.fixtureDate === week.fixtureDate;
+}
+
+/** The stored `details` are a copy; their draft or fixture may have changed on any device since. */
+function refreshDetails(
+  state: DatabaseState,
+  squadId: string,
+  details: MatchDetails,
+): MatchDetails | null {
+  const { id, fixtureId, fixtureDate } = details;
+  const draft = id && state.matches.get(id);
+  if (draft) return { ...details, kickoff: draft.kickoff };
+  if (!fixtureId || !fixtureDate) return id ? null : details;
+
+  const occurrence = findOccurrence(state, fixtureId, fixtureDate);
+  if (!occurrence || isSkipped(occurrence) || isPicked(occurrence.match)) return null;
+  const { fixture } = occurrence;
+  const isScheduled = fixture.squadId === squadId && fixture.weekday === getWeekday(fixtureDate);
+  return isScheduled ? toMatchDetails(occurrence) : null;
+}
+
+/** Returns the game that Pick is prefilled from; null once it is picked, off, deleted or expired. */
 export function getPickDetails(
   database: LocalDatabase,
   squadId: string,
   now: number,
 ): MatchDetails | null {
-  const { details } = selectPickState(database.getState(), squadId);
-  if (!details) return null;
-  const entry = details.id ? database.getEntry('matches', details.id) : undefined;
-  const draft = details.id ? database.getState().matches.get(details.id) : undefined;
-  const kickoff = draft?.kickoff ?? details.kickoff ?? now;
-  return isTombstone(entry?.record) || kickoff < now - DAY_MS / 2 ? null : details;
+  const state = database.getState();
+  const storedDetails = selectPickState(state, squadId).details;
+  const details = storedDetails && refreshDetails(state, squadId, storedDetails);
+  const hasExpired = (details?.kickoff ?? now) + DETAILS_EXPIRY_AFTER_KICKOFF_MS < now;
+  return hasExpired ? null : details;
 }
 
 /** Returns the ticked members of the squad in alphabetical order. */

@@ -96,6 +96,27 @@ describe('fixture editor', () => {
     expect(getRouteName()).toBe('FixtureEditor');
   });
 
+  async function editSizeWhilePitchSyncs() {
+    const { services, readFixtures } = await renderFixtures({ ...EDITOR, tier: 'free' });
+    await press('7-a-side', 'radio');
+    const [fixture] = await readFixtures();
+    services.server.setDocument('fixtures', { ...fixture, pitch: 'Hall', updatedAt: NOON - 1 });
+    await advanceTime(100);
+    return { readFixtures };
+  }
+
+  test('keeps a field that synced while another one was edited', async () => {
+    const { readFixtures } = await editSizeWhilePitchSyncs();
+    await press('Save fixture');
+    expect(await readFixtures()).toMatchObject([{ size: 7, pitch: 'Hall' }]);
+  });
+
+  test('asks before discarding a change that preceded a sync', async () => {
+    await editSizeWhilePitchSyncs();
+    await press('Back');
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
   test('asks before discarding a change', async () => {
     await renderFixtures(EDITOR);
     await press('Monday', 'radio');

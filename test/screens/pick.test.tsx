@@ -7,7 +7,14 @@ import { selectBoard } from '@/store/board';
 import { getSelectedPlayers } from '@/store/pick';
 import { selectPlayers } from '@/store/selectors';
 
-import { buildFixture, buildPlayer, buildSquad, NOW, SQUAD_ID } from '../support/factories';
+import {
+  buildFixture,
+  buildMatch,
+  buildPlayer,
+  buildSquad,
+  NOW,
+  SQUAD_ID,
+} from '../support/factories';
 import { buildPickPreferences } from '../support/pick';
 import { advanceTime, enterText, getRouteName, press, renderApp } from '../support/renderApp';
 import { buildSeason } from '../support/season';
@@ -94,6 +101,46 @@ describe('Pick', () => {
     expect(screen.getByText('Picking for: Tomorrow, 18:00')).toBeOnTheScreen();
     await press('Balance');
     expect(selectBoard(await readState()).match.kickoff).toBe(details.kickoff);
+  });
+
+  test('Balance on the day of a draft completes that draft', async () => {
+    const draft = buildMatch({ status: 'draft' });
+    const { readState } = await renderPick({ selectedCount: 10, records: { matches: [draft] } });
+    await press('Balance');
+    expect(selectBoard(await readState()).match.id).toBe(draft.id);
+  });
+
+  test('a later draft that takes precedence over today’s fixture is named', async () => {
+    const draft = buildMatch({ status: 'draft', kickoff: NOW + DAY_MS });
+    const records = { fixtures: [buildFixture()], matches: [draft] };
+    await renderPick({ records, details: { id: draft.id } });
+    expect(screen.getByText('Picking for: Tomorrow, 18:00')).toBeOnTheScreen();
+  });
+
+  describe('with an unsaved board of another squad', () => {
+    async function renderWithOtherBoard() {
+      const squads = [buildSquad(), buildSquad({ id: 'squad-2', name: 'Sunday Sevens' })];
+      const { records, preferences } = buildOptions({ selectedCount: 10, records: { squads } });
+      const match = buildMatch({ squadId: 'squad-2', kickoff: NOW - 7 * DAY_MS });
+      const board = { match, requestKey: '' };
+      const { readState } = await renderApp({ records, preferences: { ...preferences, board } });
+      return async () => selectBoard(await readState()).match.squadId;
+    }
+
+    test('the notice names its squad and kick-off', async () => {
+      await renderWithOtherBoard();
+      expect(screen.getByText(/Sunday Sevens · Thu 7 Jan, 18:00/)).toBeOnTheScreen();
+    });
+
+    test.each([
+      ['Cancel', 'squad-2'],
+      ['Discard', SQUAD_ID],
+    ])('Balance and then %s leaves the board of %s', async (answer, expectedSquadId) => {
+      const readBoardSquadId = await renderWithOtherBoard();
+      await press('Balance');
+      await press(answer);
+      expect(await readBoardSquadId()).toBe(expectedSquadId);
+    });
   });
 
   test('an unsaved board can be reopened after a restart', async () => {

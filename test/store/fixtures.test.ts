@@ -1,16 +1,16 @@
 import { DAY_MS } from '@/domain/dates';
 import {
-  beginFixtureDeletion,
   createFixture,
   editFixture,
   pickTeamFor,
   setOccurrenceSkipped,
 } from '@/store/fixtureActions';
 import { findNextOccurrence, findUnpickedOccurrenceToday, toMatchDetails } from '@/store/fixtures';
-import { selectPickState } from '@/store/pick';
+import { getPickDetails, selectPickState } from '@/store/pick';
+import { beginDeletion, deleteRecord, saveRecord } from '@/store/recordActions';
 import { getActiveSquad } from '@/store/squads';
 
-import { buildSquad, NOW, SQUAD_ID } from '../support/factories';
+import { buildMatch, buildSquad, NOW, SQUAD_ID } from '../support/factories';
 import { openTestApp } from '../support/openTestApp';
 import { buildFixtureMatch, FIXTURE, parseLocalTime } from '../support/schedules';
 
@@ -71,15 +71,57 @@ test.each([
   expect(occurrence?.date).toBe(expectedDate);
 });
 
-test.each([
-  ['an edit', (database) => editFixture(database, FIXTURE, { ...FIXTURE, kickoffTime: '20:00' })],
-  ['a skip', (database, occurrence) => setOccurrenceSkipped(database, occurrence, true)],
-  ['a deletion', (database) => beginFixtureDeletion(database, FIXTURE)],
-])('%s of the fixture clears the prefilled details', async (_, changeFixture) => {
-  const { database, findNext, getPickState } = await openDatabase();
-  await pickTeamFor(database, findNext());
-  await changeFixture(database, findNext());
-  expect(getPickState().details).toBeNull();
+describe('after pickTeamFor', () => {
+  async function startPicking(records?) {
+    const { database, findNext } = await openDatabase(records);
+    await pickTeamFor(database, findNext());
+    return { database, findNext, getDetails: () => getPickDetails(database, SQUAD_ID, NOW) };
+  }
+
+  test.each([
+    ['an edit', (database) => editFixture(database, FIXTURE, { ...FIXTURE, kickoffTime: '20:00' })],
+    ['a skip', (database, occurrence) => setOccurrenceSkipped(database, occurrence, true)],
+    ['a deletion', (database) => beginDeletion(database, ['fixtures'], FIXTURE.id)],
+  ])('%s of the fixture clears the details', async (_, changeFixture) => {
+    const { database, findNext, getDetails } = await startPicking();
+    await changeFixture(database, findNext());
+    expect(getDetails()).toBeNull();
+  });
+
+  test('the details follow a time and a pitch that arrive by sync', async () => {
+    const { database, getDetails } = await startPicking();
+    await saveRecord(database, 'fixtures', { ...FIXTURE, kickoffTime: '20:00', pitch: 'Hall' });
+    expect(getDetails()).toMatchObject({
+      kickoff: parseLocalTime('2027-01-14 20:00'),
+      pitch: 'Hall',
+    });
+  });
+
+  test.each([
+    ['a skip', 'fixtures', { ...FIXTURE, skippedDates: ['2027-01-14'] }],
+    ['another weekday', 'fixtures', { ...FIXTURE, weekday: 5 }],
+    ['another squad', 'fixtures', { ...FIXTURE, squadId: 'squad-2' }],
+    ['an overlapping match', 'matches', buildMatch()],
+  ])('%s that arrives by sync clears the details', async (_, collection, record) => {
+    const { database, getDetails } = await startPicking();
+    await saveRecord(database, collection, record);
+    expect(getDetails()).toBeNull();
+  });
+
+  test('the details complete a draft that arrives by sync', async () => {
+    const { database, getDetails } = await startPicking();
+    const draft = buildFixtureMatch({ status: 'draft' });
+    await saveRecord(database, 'matches', draft);
+    expect(getDetails().id).toBe(draft.id);
+  });
+
+  test('the details stay those of the week when its draft is deleted', async () => {
+    const draft = buildFixtureMatch({ status: 'draft' });
+    const { database, getDetails } = await startPicking({ matches: [draft] });
+    await deleteRecord(database, 'matches', draft.id);
+    expect(getDetails()?.fixtureDate).toBe('2027-01-14');
+    expect(getDetails()).not.toHaveProperty('id');
+  });
 });
 
 test('createFixture stores the default squad and the time zone of the device', async () => {

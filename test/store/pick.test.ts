@@ -64,9 +64,11 @@ describe('getPickDetails', () => {
   const draft = buildMatch({ status: 'draft' });
   const openDraftPick = () => openPick({ matches: [draft], details: { id: draft.id } });
 
-  test('returns the details of a draft', async () => {
+  test('returns the current kick-off of a draft', async () => {
     const { database } = await openDraftPick();
-    expect(getPickDetails(database, SQUAD_ID, NOW)).toEqual({ id: draft.id });
+    const kickoff = draft.kickoff + DAY_MS;
+    await saveRecord(database, 'matches', { ...draft, kickoff });
+    expect(getPickDetails(database, SQUAD_ID, NOW)).toEqual({ id: draft.id, kickoff });
   });
 
   test('returns null once the draft has teams', async () => {

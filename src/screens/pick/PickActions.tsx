@@ -2,16 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { confirmAction } from '@/components/confirmAction';
 import { openSheet } from '@/components/sheetStack';
 import { UserFacingError } from '@/domain/errors';
 import { drawPlayers, MIN_BALANCE_PLAYER_COUNT } from '@/domain/selection';
 import { useApp } from '@/store/appContext';
-import { startBoard } from '@/store/board';
-import { findUnpickedOccurrenceToday, toMatchDetails } from '@/store/fixtures';
+import { selectBoard, startBoard } from '@/store/board';
+import type { DatabaseState } from '@/store/databaseState';
 import { getPickDetails, getSelectedPlayers, selectPickState, updatePickState } from '@/store/pick';
 import { selectSquadPlayers } from '@/store/selectors';
+import { findTodayDetails } from '@/store/todayDetails';
 
 import { TooFewPlayersSheet } from './TooFewPlayersSheet';
+
+/** There is one board for all squads. Resolves with false when another squad's is to be kept. */
+async function confirmBoardReplacement(state: DatabaseState, squadId: string): Promise<boolean> {
+  const board = selectBoard(state);
+  const boardSquad = board && state.squads.get(board.match.squadId);
+  if (!boardSquad || boardSquad.id === squadId) return true;
+  return confirmAction({
+    title: 'Discard your other teams?',
+    message: `You haven’t saved the teams for ${boardSquad.name}. New teams take their place.`,
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  });
+}
 
 /** The Auto-select and Balance buttons. */
 export function PickActions({ squadId }: { squadId: string }) {
@@ -20,12 +35,10 @@ export function PickActions({ squadId }: { squadId: string }) {
   const { database, services } = app;
 
   async function openBoard(playerIds: string[], size: number) {
+    if (!(await confirmBoardReplacement(database.getState(), squadId))) return;
     const now = services.getNow();
-    // Teams that are picked on the day of a fixture are for that fixture.
-    const occurrence = findUnpickedOccurrenceToday(database.getState(), squadId, now);
     const details =
-      getPickDetails(database, squadId, now) ??
-      (occurrence ? toMatchDetails(occurrence) : undefined);
+      getPickDetails(database, squadId, now) ?? findTodayDetails(database.getState(), squadId, now);
     await startBoard(app, { squadId, playerIds, size, details });
     navigation.navigate('TeamBoard');
   }

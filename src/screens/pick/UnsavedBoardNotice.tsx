@@ -7,17 +7,20 @@ import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
+import { formatRelativeKickoff } from '@/domain/fixtures';
 import type { MatchInput } from '@/domain/records';
+import { joinDetails } from '@/domain/text';
 import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
-import { useTeams } from '@/hooks/useTeams';
-import { useApp } from '@/store/appContext';
+import { useNow } from '@/hooks/useNow';
+import { useApp, useDatabase } from '@/store/appContext';
 import { discardBoard, selectBoard } from '@/store/board';
 import { spacing } from '@/theme';
 
 function UnsavedBoardRow({ match }: { match: MatchInput }) {
   const navigation = useNavigation();
   const { database } = useApp();
-  const { teamA, teamB } = useTeams(match);
+  const kickoffLabel = formatRelativeKickoff(match.kickoff, useNow());
+  const squadName = useDatabase(({ squads }) => squads.size > 1 && squads.get(match.squadId)?.name);
 
   async function confirmAndDiscardBoard() {
     const isConfirmed = await confirmAction({
@@ -35,7 +38,7 @@ function UnsavedBoardRow({ match }: { match: MatchInput }) {
         <ListRow
           leading={<IconTile icon="shirt" tone="accent" />}
           title="Back to your teams"
-          subtitle={`${teamA.name} v ${teamB.name}, not saved`}
+          subtitle={joinDetails(['Not saved', squadName, kickoffLabel])}
           trailing={null}
           onPress={() => navigation.navigate('TeamBoard')}
         />

@@ -5,11 +5,11 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { isBeforeJobOf, type ReminderJob } from '@/domain/reminders';
 import { useNow } from '@/hooks/useNow';
+import { useNextOccurrence } from '@/screens/fixtures/useNextOccurrence';
 import { useApp, useDatabase } from '@/store/appContext';
 import { dismissReminder, toPushJob } from '@/store/reminders';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
-import { useNextOccurrence } from '../fixtures/useNextOccurrence';
 import { openReminder } from './openReminder';
 import { useDueJobs } from './useDueJobs';
 
@@ -19,12 +19,12 @@ function ReminderRow({ job }: { job: ReminderJob }) {
   const squads = useDatabase((state) => state.squads);
   const now = useNow();
   const pushJob = toPushJob(job, squads, now);
-  const dismiss = () => dismissReminder(database, job.id);
+  const dismissJob = () => dismissReminder(database, job.id);
 
   async function openJob() {
     await openReminder(database, pushJob);
     // The score reminder stays until there is a score.
-    if (pushJob.kind === 'before') await dismiss();
+    if (pushJob.kind === 'before') await dismissJob();
   }
 
   return (
@@ -43,7 +43,7 @@ function ReminderRow({ job }: { job: ReminderJob }) {
           </Text>
         </Column>
       </Touchable>
-      <IconButton icon="close" label="Dismiss reminder" colour="textMuted" onPress={dismiss} />
+      <IconButton icon="close" label="Dismiss reminder" colour="textMuted" onPress={dismissJob} />
     </Row>
   );
 }

@@ -1,11 +1,10 @@
 import { UserFacingError } from '@/domain/errors';
 import { isPicked } from '@/domain/fixtures';
 import { navigationRef } from '@/navigation/navigationRef';
+import { openOccurrence } from '@/screens/fixtures/occurrenceActions';
 import type { PushJob } from '@/services/pushGateway';
 import { findOccurrence } from '@/store/fixtures';
 import type { LocalDatabase } from '@/store/localDatabase';
-
-import { openOccurrence } from '../fixtures/occurrenceActions';
 
 /** Chooses the screen from the current records: a match may have been saved since `job` fired. */
 export async function openReminder(database: LocalDatabase, job: PushJob): Promise<void> {

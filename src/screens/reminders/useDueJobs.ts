@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { isDueInApp, type ReminderJob } from '@/domain/reminders';
 import { useNow } from '@/hooks/useNow';
 import { useDatabase } from '@/store/appContext';
-import { selectIsPicking } from '@/store/fixtures';
+import { selectIsPicking } from '@/store/pick';
 import { dismissedRemindersPreference, listReminderJobs } from '@/store/reminders';
 import { usePushStatus } from '@/store/reminderScheduler';
 
