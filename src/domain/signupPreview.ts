@@ -161,7 +161,11 @@ export function buildSignupPlan(
     const { status } = row.entry;
     if (resolution?.kind === 'new') peopleByKey.set(row.key, { row, playerId: null, status });
     if (resolution?.kind === 'existing') {
-      peopleByKey.set(row.key, { row, playerId: resolution.playerId, status });
+      const { playerId } = resolution;
+      // Two questions can be answered with the same player; the later line then sets the status.
+      const person = [...peopleByKey.values()].find((other) => other.playerId === playerId);
+      if (person) person.status = status;
+      peopleByKey.set(row.key, person ?? { row, playerId, status });
     }
     if (resolution?.kind === 'repeat') {
       const person = peopleByKey.get(row.earlierRow?.key ?? '');
@@ -169,7 +173,7 @@ export function buildSignupPlan(
     }
   }
 
-  const people = [...peopleByKey.values()];
+  const people = [...new Set(peopleByKey.values())];
   return {
     resolutions,
     people,

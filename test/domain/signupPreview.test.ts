@@ -66,6 +66,13 @@ describe('buildSignupPlan', () => {
     expect(listPeople(plan)).toEqual(['Ben out']);
   });
 
+  test('counts a player whom two answers name once, with the later status', () => {
+    const answer = { kind: 'existing', playerId: 'Sam Price' };
+    const rows = buildRows('Sam\nOut\nSam', ['Sam Okafor', 'Sam Price']);
+    const plan = buildSignupPlan(rows, { 'sam:1': answer, 'sam:2': answer }, 25);
+    expect(listPeople(plan)).toEqual(['Sam Price out']);
+  });
+
   test('fills a limited capacity with those who are in', () => {
     const plan = buildSignupPlan(buildRows('Ana maybe, Ben, Cal, Dev'), {}, 2);
     expect(listPeople(plan)).toEqual(['new Ben in', 'new Cal in']);
