@@ -1,10 +1,10 @@
-import { toNameKey } from '@/domain/text';
+import { toMatchKey } from '@/domain/nameMatching';
 import type { Player } from '@/domain/records';
-import { getRemainingPlayerCount } from '@/domain/tiers';
 
 import type { DatabaseState } from './databaseState';
 import { LocalDatabase, type DatabaseServices } from './localDatabase';
-import { selectPlayers, selectPlayerStats, selectTier } from './selectors';
+import { selectRemainingPlayerCount } from './players';
+import { groupByKeys, selectPlayers, selectPlayerStats } from './selectors';
 import { GUEST_OWNER_ID } from './storageFormat';
 
 export interface GuestPlayer {
@@ -12,6 +12,8 @@ export interface GuestPlayer {
   gameCount: number;
   /** True when the account has another player with the same name. */
   isDuplicate: boolean;
+  /** The account's player who takes over this player's games, unless this one is uploaded too. */
+  namesakeId: string | undefined;
 }
 
 export interface GuestUploadPlan {
@@ -31,18 +33,34 @@ export function hasGuestData({ players, matches, fixtures }: DatabaseState): boo
   return players.size + matches.size + fixtures.size > 0;
 }
 
-export function planGuestUpload(guest: DatabaseState, database: LocalDatabase): GuestUploadPlan {
+function groupPlayersByName(state: DatabaseState) {
+  return groupByKeys(selectPlayers(state), ({ name }) => [toMatchKey(name)]);
+}
+
+function listCandidates(guest: DatabaseState, database: LocalDatabase): GuestPlayer[] {
   const state = database.getState();
-  const nameKeys = new Set(selectPlayers(state).map(({ name }) => toNameKey(name)));
-  const stats = selectPlayerStats(guest);
-  const candidates = selectPlayers(guest)
+  const accountPlayersByName = groupPlayersByName(state);
+  const guestPlayersByName = groupPlayersByName(guest);
+  return selectPlayers(guest)
     .filter(({ id }) => !database.getEntry('players', id))
-    .map((player) => ({
-      player,
-      gameCount: stats.get(player.id)?.gameCount ?? 0,
-      isDuplicate: nameKeys.has(toNameKey(player.name)),
-    }));
-  const capacity = getRemainingPlayerCount(selectTier(state), state.players.size);
+    .map((player) => {
+      const nameKey = toMatchKey(player.name);
+      const namesakes = accountPlayersByName.get(nameKey) ?? [];
+      const isUnambiguous = namesakes.length === 1 && guestPlayersByName.get(nameKey)?.length === 1;
+      // Matches from an earlier upload refer to this player's own id.
+      const hasUploadedGames = selectPlayerStats(state).has(player.id);
+      return {
+        player,
+        gameCount: selectPlayerStats(guest).get(player.id)?.gameCount ?? 0,
+        isDuplicate: namesakes.length > 0,
+        namesakeId: isUnambiguous && !hasUploadedGames ? namesakes[0]?.id : undefined,
+      };
+    });
+}
+
+export function planGuestUpload(guest: DatabaseState, database: LocalDatabase): GuestUploadPlan {
+  const candidates = listCandidates(guest, database);
+  const capacity = selectRemainingPlayerCount(database.getState());
   const suggestedPlayerIds = candidates
     .filter(({ isDuplicate }) => !isDuplicate)
     .sort((first, second) => second.gameCount - first.gameCount)

@@ -3,8 +3,10 @@ import { toNameKey } from '@/domain/text';
 
 import type { AppContextValue } from './appContext';
 import type { EntryChange } from './databaseState';
-import { openGuestDatabase } from './guestData';
+import { openGuestDatabase, planGuestUpload } from './guestData';
 import { LocalDatabase } from './localDatabase';
+import { setSquadMembership } from './players';
+import { selectSquadPlayers } from './selectors';
 import { GUEST_OWNER_ID } from './storageFormat';
 import { isSyncedEntry, type SyncedEntry } from './syncMerge';
 
@@ -43,6 +45,33 @@ function matchSquadsByName(guest: LocalDatabase, database: LocalDatabase): IdRep
   return replacements;
 }
 
+/** Maps each guest player who is not in `playerIds` to their namesake in the account, if any. */
+function matchPlayersByName(
+  guest: LocalDatabase,
+  database: LocalDatabase,
+  playerIds: readonly string[],
+): IdReplacements {
+  const replacements = new Map<string, string>();
+  for (const { player, namesakeId } of planGuestUpload(guest.getState(), database).candidates) {
+    if (namesakeId && !playerIds.includes(player.id)) replacements.set(player.id, namesakeId);
+  }
+  return replacements;
+}
+
+/** Adds each namesake to the squads of the guest player whom they replace. */
+async function copySquadMemberships(
+  guest: LocalDatabase,
+  database: LocalDatabase,
+  replacements: IdReplacements,
+): Promise<void> {
+  for (const squadId of guest.getState().squads.keys()) {
+    const namesakeIds = selectSquadPlayers(guest.getState(), squadId).flatMap(
+      ({ id }) => replacements.get(id) ?? [],
+    );
+    await setSquadMembership(database, replacements.get(squadId) ?? squadId, namesakeIds, true);
+  }
+}
+
 /** Records keep their ids and versions, so a repeated upload overwrites no later edit. */
 function copyEntries(database: LocalDatabase, entries: SyncedEntry[]): Promise<void> {
   return database.commitChanges(() =>
@@ -75,15 +104,21 @@ async function copyPreferences(
 }
 
 /**
- * Removes the guest's records that the server has accepted. If any others remain, so do the
- * squads, under new ids: record ids are global, and the old ones now belong to the account.
+ * Removes the guest's records that the server has accepted or `replacements` has merged. If any
+ * others remain, so do the squads, under new ids: ids are global, and the old ones are the account's.
  */
-async function removeUploadedEntries(guest: LocalDatabase, database: LocalDatabase): Promise<void> {
+async function removeUploadedEntries(
+  guest: LocalDatabase,
+  database: LocalDatabase,
+  replacements: IdReplacements,
+): Promise<void> {
   const entries = listLiveEntries(guest);
   const squads = entries.filter(({ collection }) => collection === 'squads');
   const remaining = entries.filter(
     ({ collection, record }) =>
-      collection !== 'squads' && database.getEntry(collection, record.id)?.pending !== false,
+      collection !== 'squads' &&
+      !replacements.has(record.id) &&
+      database.getEntry(collection, record.id)?.pending !== false,
   );
   const newSquadIds = new Map(squads.map(({ record }) => [record.id, guest.services.createId()]));
   const remainingSet = new Set(remaining);
@@ -108,12 +143,16 @@ export async function uploadGuestData(
 ): Promise<void> {
   await session.syncNow();
   const guest = await openGuestDatabase(services);
-  const squadIds = matchSquadsByName(guest, database);
+  const replacements = new Map([
+    ...matchSquadsByName(guest, database),
+    ...matchPlayersByName(guest, database, playerIds),
+  ]);
   const entries = listLiveEntries(guest).filter(({ collection, record: { id } }) =>
-    collection === 'players' ? playerIds.includes(id) : !squadIds.has(id),
+    collection === 'players' ? playerIds.includes(id) : !replacements.has(id),
   );
-  await copyEntries(database, replaceIds(entries, squadIds));
-  await copyPreferences(guest, database, squadIds);
+  await copyEntries(database, replaceIds(entries, replacements));
+  await copySquadMemberships(guest, database, replacements);
+  await copyPreferences(guest, database, replacements);
   await session.syncNow();
-  await removeUploadedEntries(guest, database);
+  await removeUploadedEntries(guest, database, replacements);
 }

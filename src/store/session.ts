@@ -60,9 +60,9 @@ export class Session {
       network.subscribe((isOnline) => {
         const hasReconnected = isOnline && !this.store.getState().isOnline;
         this.store.setState({ isOnline });
-        if (hasReconnected) this.resume();
+        if (hasReconnected) this.resumeSync();
       }),
-      foreground.subscribe(() => this.resume()),
+      foreground.subscribe(() => this.resumeSync()),
     ];
     return () => {
       this.isStarted = false;
@@ -207,7 +207,7 @@ export class Session {
     this.syncEngine = null;
   }
 
-  private resume(): void {
+  private resumeSync(): void {
     void this.syncEngine?.flush();
     this.checkAccount();
   }

@@ -8,7 +8,7 @@ import {
 } from '@/domain/collections';
 import type { Tombstone } from '@/domain/records';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 export const GUEST_OWNER_ID = 'guest';
 export const PREFERENCES_SEGMENT = 'preferences';
 

@@ -1,7 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { selectSquadPlayers } from '@/store/selectors';
+
 import { FAKE_PASSWORD } from '../fakes/fakeFirebaseServices';
-import { buildMatch, buildPlayer, buildPlayers, buildSquad } from '../support/factories';
+import {
+  buildFixture,
+  buildMatch,
+  buildPlayer,
+  buildPlayers,
+  buildSquad,
+} from '../support/factories';
 import {
   advanceTime,
   enterText,
@@ -15,13 +23,13 @@ import { createTestServices, TEST_ACCOUNT } from '../support/testServices';
 
 const guestRecords = { squads: [buildSquad()], players: buildPlayers([5, 6, 7]) };
 
-/** Opens the sign-in screen for a guest, with `TEST_ACCOUNT` and `accountPlayers` on the server. */
-async function openSignIn({ accountPlayers = [], ...options } = {}) {
+/** Opens `route` for a guest, with `TEST_ACCOUNT` and `accountPlayers` on the server. */
+async function openAsGuest({ accountPlayers = [], route = 'SignIn', params, ...options } = {}) {
   const services = createTestServices(options);
   services.server.accounts.set(TEST_ACCOUNT.id, { ...TEST_ACCOUNT, password: FAKE_PASSWORD });
   const { players } = assignOwner({ players: accountPlayers }, TEST_ACCOUNT.id);
   players.forEach((player) => services.server.setDocument('players', player));
-  return renderApp({ services, route: 'SignIn' });
+  return renderApp({ services, route, params });
 }
 
 async function submitSignIn({ email = TEST_ACCOUNT.email, password = FAKE_PASSWORD } = {}) {
@@ -45,7 +53,7 @@ async function openWithUnsyncedRecords(route, unsyncedRecords, options) {
 
 describe('sign-in', () => {
   test('an address with capitals and spaces signs in and closes the screen', async () => {
-    const { services } = await openSignIn();
+    const { services } = await openAsGuest();
 
     await submitSignIn({ email: ' Organiser@Example.com ' });
 
@@ -54,7 +62,7 @@ describe('sign-in', () => {
   });
 
   test('an empty form shows an error beside each field', async () => {
-    await openSignIn();
+    await openAsGuest();
 
     await press('Sign in');
 
@@ -63,7 +71,7 @@ describe('sign-in', () => {
   });
 
   test('a wrong password shows the reason and keeps the input', async () => {
-    await openSignIn();
+    await openAsGuest();
 
     await submitSignIn({ password: 'wrong' });
 
@@ -72,7 +80,7 @@ describe('sign-in', () => {
   });
 
   test('a second attempt succeeds after "Needs connection"', async () => {
-    const { services } = await openSignIn();
+    const { services } = await openAsGuest();
     services.connection.isReachable = false;
     await submitSignIn();
     expect(screen.getByText(/Needs connection/)).toBeOnTheScreen();
@@ -84,7 +92,7 @@ describe('sign-in', () => {
   });
 
   test('a password reset goes to the address that was typed', async () => {
-    const { services } = await openSignIn();
+    const { services } = await openAsGuest();
     await enterText('Email', 'sam@example.com');
 
     await press('Forgot password?');
@@ -97,7 +105,7 @@ describe('sign-in', () => {
 
 describe('sign-up', () => {
   async function submitSignUp(email, password) {
-    await openSignIn();
+    await openAsGuest();
     await press('Create an account');
     await enterText('Email', email);
     await enterText('Password', password);
@@ -124,7 +132,7 @@ describe('sign-up', () => {
 
 describe('guest upload', () => {
   test('accepting the offer after sign-in uploads the players', async () => {
-    const { services } = await openSignIn({ records: guestRecords });
+    const { services } = await openAsGuest({ records: guestRecords });
     await submitSignIn();
 
     await press('Upload');
@@ -134,7 +142,7 @@ describe('guest upload', () => {
   });
 
   test('a declined offer stays available in Settings', async () => {
-    await openSignIn({ records: guestRecords });
+    await openAsGuest({ records: guestRecords });
     await submitSignIn();
     await press('Not now');
 
@@ -144,7 +152,7 @@ describe('guest upload', () => {
   });
 
   test('over the limit, only the ticked player is uploaded', async () => {
-    const { services } = await openSignIn({
+    const { services } = await openAsGuest({
       records: guestRecords,
       accountPlayers: buildAccountPlayers(24),
     });
@@ -162,13 +170,67 @@ describe('guest upload', () => {
   });
 
   test('a failed upload says that nothing is lost', async () => {
-    const { services } = await openSignIn({ records: guestRecords });
+    const { services } = await openAsGuest({ records: guestRecords });
     await submitSignIn();
     services.connection.isReachable = false;
 
     await press('Upload');
 
     expect(screen.getByText(/Everything is still on this device/)).toBeOnTheScreen();
+  });
+});
+
+describe('signing in above another screen', () => {
+  async function signInAndAnswer(answer) {
+    await navigateTo('SignIn');
+    await submitSignIn();
+    await press(answer);
+  }
+
+  test('declining the upload closes the screen of a guest’s match', async () => {
+    const match = buildMatch();
+    const records = { ...guestRecords, matches: [match] };
+    await openAsGuest({ records, route: 'MatchDetail', params: { matchId: match.id } });
+
+    await signInAndAnswer('Not now');
+
+    expect(getRouteName()).toBe('Pick');
+  });
+
+  async function editGuestFixture() {
+    const fixture = buildFixture();
+    const records = { ...guestRecords, fixtures: [fixture] };
+    await openAsGuest({ records, route: 'FixtureEditor', params: { fixtureId: fixture.id } });
+    await enterText('Pitch', 'Sports hall');
+  }
+
+  test('the fixture editor keeps its input across the upload', async () => {
+    await editGuestFixture();
+
+    await signInAndAnswer('Upload');
+
+    expect(screen.getByLabelText('Pitch')).toHaveDisplayValue('Sports hall');
+  });
+
+  test('declining the upload asks before it discards an edit', async () => {
+    await editGuestFixture();
+
+    await signInAndAnswer('Not now');
+    await press('Keep editing');
+
+    expect(getRouteName()).toBe('GuestUpload');
+  });
+
+  test('a player who was typed as a guest joins the account’s squad', async () => {
+    const { readState } = await openAsGuest({ records: guestRecords, route: 'PlayerEditor' });
+    await enterText('Name', 'Jess');
+    await signInAndAnswer('Not now');
+
+    await press('Save');
+
+    const state = await readState();
+    const [squadId] = state.squads.keys();
+    expect(selectSquadPlayers(state, squadId)).toMatchObject([{ name: 'Jess' }]);
   });
 });
 

@@ -5,6 +5,7 @@ import { openGuestDatabase, planGuestUpload } from '@/store/guestData';
 import { uploadGuestData } from '@/store/guestUpload';
 import { selectPickState, updatePickState } from '@/store/pick';
 import { updateRecord } from '@/store/recordActions';
+import { selectPlayerStats } from '@/store/selectors';
 import { getActiveSquad } from '@/store/squads';
 
 import {
@@ -127,6 +128,54 @@ test('a guest squad merges into the account’s squad of the same name', async (
   expect(device.records.squads.size).toBe(2);
   expect(device.records.matches.get(match.id).squadId).toBe('namesake');
   expect(getActiveSquad(device.database).id).toBe('namesake');
+});
+
+describe('with a namesake in the account', () => {
+  const guestPlayer = players[1];
+  const otherIds = playerIds.filter((id) => id !== guestPlayer.id);
+  const namesake = buildPlayer({ name: guestPlayer.name.toUpperCase(), rating: 9, squadIds: [] });
+
+  async function uploadWithNamesake(chosenIds, accountRecords = {}) {
+    const device = await startDevice({
+      accountRecords: { players: [namesake], ...accountRecords },
+    });
+    await uploadGuestData(device.app, chosenIds);
+    return device;
+  }
+
+  test('the games of an unticked player count for the namesake', async () => {
+    const device = await uploadWithNamesake(otherIds);
+
+    expect(selectPlayerStats(device.records).get(namesake.id)?.gameCount).toBe(1);
+  });
+
+  test('the namesake joins the squads of an unticked player and keeps its rating', async () => {
+    const device = await uploadWithNamesake(otherIds);
+
+    expect(device.server.getDocument('players', namesake.id)).toMatchObject({
+      rating: 9,
+      squadIds: [SQUAD_ID],
+    });
+  });
+
+  test('an unticked player does not stay with the guest', async () => {
+    expect(listGuestPairs(await uploadWithNamesake(otherIds))).toEqual([]);
+  });
+
+  test('a ticked player keeps their own games', async () => {
+    const device = await uploadWithNamesake(playerIds);
+
+    expect(device.records.matches.get(match.id).lineup).toEqual(match.lineup);
+  });
+
+  test.each([
+    ['two namesakes', { players: [namesake, { ...namesake, id: 'second' }] }],
+    ['their games under their own id', { matches: [{ ...match, id: 'uploaded-earlier' }] }],
+  ])('an unticked player stays with the guest when the account has %s', async (_, records) => {
+    const device = await uploadWithNamesake(otherIds, records);
+
+    expect([...(await readGuestState(device)).players.keys()]).toEqual([guestPlayer.id]);
+  });
 });
 
 test('the unsaved board carries over', async () => {

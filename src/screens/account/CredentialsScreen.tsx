@@ -42,7 +42,7 @@ export function CredentialsScreen({
     resolver: zodResolver(isNewPassword ? signUpSchema : signInSchema),
     defaultValues: { email: initialEmail, password: '' },
   });
-  const { submit, isSubmitting, errorNotice } = useServerSubmit(form, onSubmit);
+  const { submitForm, isSubmitting, errorNotice } = useServerSubmit(form, onSubmit);
   useLeaveWhen(useSession((state) => state.account !== null));
 
   return (
@@ -51,7 +51,7 @@ export function CredentialsScreen({
       footer={
         <>
           {errorNotice}
-          <Button label={title} isBusy={isSubmitting} onPress={submit} />
+          <Button label={title} isBusy={isSubmitting} onPress={submitForm} />
         </>
       }
     >
@@ -68,7 +68,7 @@ export function CredentialsScreen({
         name="password"
         autoComplete={isNewPassword ? 'new-password' : 'current-password'}
         hint={isNewPassword ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <Row wrap style={layoutStyles.spread}>
         {links.map(({ label, onPress }) => (

@@ -26,7 +26,7 @@ export function DeleteAccountScreen() {
     resolver: zodResolver(deleteAccountSchema),
     defaultValues: { confirmation: '', password: '' },
   });
-  const { submit, isSubmitting, errorNotice } = useServerSubmit(form, async ({ password }) => {
+  const { submitForm, isSubmitting, errorNotice } = useServerSubmit(form, async ({ password }) => {
     try {
       await deleteAccount(app, password);
       showToast({ message: 'Your account has been deleted.' });
@@ -47,7 +47,7 @@ export function DeleteAccountScreen() {
             label="Delete my account"
             variant="danger"
             isBusy={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

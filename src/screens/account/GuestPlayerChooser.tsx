@@ -8,7 +8,15 @@ import { Section } from '@/components/Section';
 import { showToast } from '@/components/toast';
 import { FREE_PLAYER_LIMIT } from '@/domain/limits';
 import { formatCount } from '@/domain/text';
-import type { GuestUploadPlan } from '@/store/guestData';
+import type { GuestPlayer, GuestUploadPlan } from '@/store/guestData';
+
+function describeCandidate({ gameCount, isDuplicate, namesakeId }: GuestPlayer, isChosen: boolean) {
+  if (!isDuplicate) return formatCount(gameCount, 'game');
+  if (isChosen) return 'Added as a second player with this name';
+  return namesakeId
+    ? 'Games go to the player with this name in your account'
+    : 'Your account already has this name';
+}
 
 interface GuestPlayerChooserProps {
   plan: GuestUploadPlan;
@@ -42,25 +50,27 @@ export function GuestPlayerChooser({
           icon="people"
           tone="warning"
           title={`Room for ${capacityLabel}`}
-          message={`The free plan holds ${FREE_PLAYER_LIMIT}. Anyone unticked stays on this device, and you can upload them later.`}
+          message={`The free plan holds ${FREE_PLAYER_LIMIT}. Anyone who doesn’t fit stays on this device, and you can upload them later.`}
           action={{ label: 'Upgrade', onPress: () => navigation.navigate('Upgrade') }}
         />
       )}
       <Section title="Players to bring" detail={`${playerIds.length} of ${candidates.length}`}>
         <ListCard>
-          {candidates.map(({ player, gameCount, isDuplicate }) => (
-            <ChoiceRow
-              key={player.id}
-              leading={<Avatar name={player.name} />}
-              title={player.name}
-              subtitle={
-                isDuplicate ? 'Your account already has this name' : formatCount(gameCount, 'game')
-              }
-              isChecked={playerIds.includes(player.id)}
-              disabled={disabled}
-              onPress={() => togglePlayer(player.id)}
-            />
-          ))}
+          {candidates.map((candidate) => {
+            const { id, name } = candidate.player;
+            const isChosen = playerIds.includes(id);
+            return (
+              <ChoiceRow
+                key={id}
+                leading={<Avatar name={name} />}
+                title={name}
+                subtitle={describeCandidate(candidate, isChosen)}
+                isChecked={isChosen}
+                disabled={disabled}
+                onPress={() => togglePlayer(id)}
+              />
+            );
+          })}
         </ListCard>
       </Section>
     </>

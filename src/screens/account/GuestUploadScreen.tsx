@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -11,6 +12,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { getErrorMessage } from '@/domain/errors';
 import { useGoBack } from '@/hooks/useGoBack';
+import { removeRecordRoutes } from '@/navigation/removeRoutes';
 import { useApp, useDatabase, useSession } from '@/store/appContext';
 import type { DatabaseState } from '@/store/databaseState';
 import { hasGuestData, planGuestUpload, type GuestUploadPlan } from '@/store/guestData';
@@ -28,7 +30,7 @@ const TITLE = 'Bring your data';
 
 function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
   const app = useApp();
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   // The plan depends on the account's players and tier, and the progress on its queue.
   const state = useDatabase((current) => current);
   const [chosenIds, setChosenIds] = useState<readonly string[] | null>(null);
@@ -46,7 +48,7 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
   const isAccountLoaded = firstSyncPreference.selectValue(state);
   const { status, queue } = useSyncStatus();
 
-  async function upload() {
+  async function uploadRecords() {
     setActivePlan(plan);
     setErrorMessage(null);
     try {
@@ -62,6 +64,16 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
       setErrorMessage(getErrorMessage(error));
       setActivePlan(null);
     }
+  }
+
+  /** A screen of a guest's record below this one would report that record as deleted. */
+  function declineUpload() {
+    const { matches, players, fixtures } = guestData;
+    const guestIds = [...matches.keys(), ...players.keys(), ...fixtures.keys()];
+    // One action, so that this screen stays when the organiser keeps an edit on one below.
+    navigation.dispatch((stack) =>
+      removeRecordRoutes(guestIds)({ ...stack, routes: stack.routes.slice(0, -1) }),
+    );
   }
 
   const failureTitle =
@@ -85,12 +97,17 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
             </Text>
           )}
           <ButtonRow>
-            <Button label="Not now" variant="secondary" disabled={!!activePlan} onPress={goBack} />
+            <Button
+              label="Not now"
+              variant="secondary"
+              disabled={!!activePlan}
+              onPress={declineUpload}
+            />
             <Button
               label="Upload"
               icon="cloud-upload"
               disabled={!isAccountLoaded}
-              onPress={upload}
+              onPress={uploadRecords}
             />
           </ButtonRow>
         </>

@@ -21,7 +21,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { email: route.params?.email ?? '' },
   });
-  const { submit, isSubmitting, errorNotice } = useServerSubmit(form, async ({ email }) => {
+  const { submitForm, isSubmitting, errorNotice } = useServerSubmit(form, async ({ email }) => {
     await auth.sendPasswordResetEmail(email);
     setRecipient(email);
   });
@@ -47,7 +47,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
       footer={
         <>
           {errorNotice}
-          <Button label="Send reset link" isBusy={isSubmitting} onPress={submit} />
+          <Button label="Send reset link" isBusy={isSubmitting} onPress={submitForm} />
         </>
       }
     >
@@ -60,7 +60,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
         control={form.control}
         name="email"
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Screen>
   );

@@ -7,11 +7,10 @@ import { confirmAction } from '@/components/confirmAction';
 import { Column } from '@/components/layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { getRemainingPlayerCount } from '@/domain/tiers';
 import { useNow } from '@/hooks/useNow';
 import { discardRejectedEntry } from '@/store/accountActions';
 import { useApp, useDatabase } from '@/store/appContext';
-import { selectTier } from '@/store/selectors';
+import { selectRemainingPlayerCount } from '@/store/players';
 import type { SyncedEntry } from '@/store/syncMerge';
 import { spacing } from '@/theme';
 
@@ -20,9 +19,7 @@ import { describeEntry } from './describeEntry';
 function RejectionDetails({ entry, title }: { entry: SyncedEntry; title: string }) {
   const app = useApp();
   const navigation = useNavigation();
-  const isAtPlayerLimit = useDatabase(
-    (state) => getRemainingPlayerCount(selectTier(state), state.players.size) === 0,
-  );
+  const isAtPlayerLimit = useDatabase(selectRemainingPlayerCount) === 0;
 
   async function discardEntry() {
     const isConfirmed = await confirmAction({

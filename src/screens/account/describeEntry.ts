@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import type { OwnerCollection } from '@/domain/collections';
-import { formatKickoff, WEEKDAY_NAMES } from '@/domain/dates';
+import { formatKickoff } from '@/domain/dates';
+import { formatFixtureTime } from '@/domain/fixtures';
 import type { DatabaseState } from '@/store/databaseState';
 import type { SyncedEntry } from '@/store/syncMerge';
 
@@ -21,13 +22,7 @@ export function describeEntry(
   const { noun, icon } = COLLECTION_LABELS[collection];
   if (record.deleted) return { title: `Deleted ${noun.toLowerCase()}`, icon: 'trash' };
   if ('name' in record) return { title: record.name, subtitle: noun, icon };
-  if ('weekday' in record) {
-    return {
-      title: `${WEEKDAY_NAMES[record.weekday]}s, ${record.kickoffTime}`,
-      subtitle: noun,
-      icon,
-    };
-  }
+  if ('weekday' in record) return { title: formatFixtureTime(record), subtitle: noun, icon };
   const match = matches.get(record.id);
   return match
     ? { title: formatKickoff(match.kickoff, now), subtitle: noun, icon }

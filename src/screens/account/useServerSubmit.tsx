@@ -18,5 +18,5 @@ export function useServerSubmit<Values extends FieldValues, Output>(
   );
   const message = form.formState.errors.root?.message;
   const errorNotice = !!message && <Notice icon="alert-circle" tone="danger" message={message} />;
-  return { submit: () => runAction(), isSubmitting: isPending, errorNotice };
+  return { submitForm: () => runAction(), isSubmitting: isPending, errorNotice };
 }

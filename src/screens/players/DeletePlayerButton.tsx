@@ -1,21 +1,12 @@
-import { CommonActions, useNavigation, type Route } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { confirmAction } from '@/components/confirmAction';
 import { showToast } from '@/components/toast';
 import type { Player } from '@/domain/records';
+import { removeRecordRoutes } from '@/navigation/removeRoutes';
 import { useApp } from '@/store/appContext';
 import { deleteRecord } from '@/store/recordActions';
-
-/** Returns the navigation action that removes every screen with `playerId` in its params. */
-function removePlayerRoutes(playerId: string) {
-  return (state: { routes: readonly Route<string>[] }) => {
-    const routes = state.routes.filter(
-      ({ params = {} }) => !Object.values(params).includes(playerId),
-    );
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-  };
-}
 
 interface DeletePlayerButtonProps {
   player: Player;
@@ -36,7 +27,7 @@ export function DeletePlayerButton({ player, onConfirm }: DeletePlayerButtonProp
     });
     if (!isConfirmed) return;
     onConfirm?.();
-    navigation.dispatch(removePlayerRoutes(player.id));
+    navigation.dispatch(removeRecordRoutes([player.id]));
     await deleteRecord(database, 'players', player.id);
     showToast({ message: `${player.name} deleted` });
   }

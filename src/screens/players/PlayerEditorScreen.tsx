@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -45,8 +46,15 @@ function EditorFields({ form, player }: { form: PlayerForm; player?: Player }) {
 function NewPlayerEditor() {
   const app = useApp();
   const goBack = useGoBack();
-  const form = usePlayerForm(createPlayerFields([useActiveSquad().id]));
+  const activeSquadId = useActiveSquad().id;
+  const form = usePlayerForm(createPlayerFields([activeSquadId]));
   const allowExit = useUnsavedChangesGuard(form.formState.isDirty);
+
+  // Signing in from the upgrade prompt, or a deletion on another device, replaces the squad.
+  const { resetField } = form;
+  useEffect(() => {
+    resetField('squadIds', { defaultValue: [activeSquadId] });
+  }, [resetField, activeSquadId]);
 
   function closeEditor() {
     allowExit();

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import type { PlayerSortKey } from '@/domain/playerSorting';
 import { formatPercent, type PlayerStats } from '@/domain/playerStats';
 import type { Player } from '@/domain/records';
-import { formatCount } from '@/domain/text';
+import { formatCount, joinDetails } from '@/domain/text';
 import { SyncBadge } from '@/screens/account/SyncBadge';
 import { useDatabase } from '@/store/appContext';
 import { selectReadOnlyPlayerIds } from '@/store/players';
@@ -39,9 +39,7 @@ export const PlayerListRow = memo(function PlayerListRow(props: PlayerListRowPro
   const isReadOnly = useDatabase((state) => selectReadOnlyPlayerIds(state).has(player.id));
   const hasSquad = useDatabase((state) => player.squadIds.some((id) => state.squads.has(id)));
   const { figure, details } = formatFigures(props);
-  const subtitle = [...details, !hasSquad && 'No squad', isReadOnly && 'Read-only']
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails([...details, !hasSquad && 'No squad', isReadOnly && 'Read-only']);
   return (
     <ListRow
       {...getPlayerRowProps(player)}

@@ -1,0 +1,11 @@
+import { CommonActions, type Route } from '@react-navigation/native';
+
+/** Returns the navigation action that removes every screen with one of `recordIds` in its params. */
+export function removeRecordRoutes(recordIds: readonly string[]) {
+  return (state: { routes: readonly Route<string>[] }) => {
+    const routes = state.routes.filter(
+      ({ params = {} }) => !Object.values(params).some((value) => recordIds.includes(value)),
+    );
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  };
+}
