@@ -17,6 +17,8 @@ import type { HistoryFilters } from './useHistory';
 
 const ALL_SQUADS_LABEL = 'All squads';
 const MAX_SQUAD_CHIP_FRACTION = 0.43;
+/** The padding, the search button and the Needs score chip without a count. */
+const WIDTH_BESIDE_SQUAD_CHIP = 208;
 
 function listSquadOptions(database: LocalDatabase) {
   const state = database.getState();
@@ -60,6 +62,7 @@ export function FilterBar({
   const { width } = useWindowDimensions();
   const activeSquad = useActiveSquad();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const maxChipWidth = Math.min(width * MAX_SQUAD_CHIP_FRACTION, width - WIDTH_BESIDE_SQUAD_CHIP);
   const squadLabel = filters.squadId === undefined ? ALL_SQUADS_LABEL : activeSquad.name;
 
   function openSquadMenu() {
@@ -91,7 +94,7 @@ export function FilterBar({
             trailingIcon="chevron-down"
             isSelected
             onPress={openSquadMenu}
-            style={[styles.chip, { maxWidth: width * MAX_SQUAD_CHIP_FRACTION }]}
+            style={[styles.chip, { maxWidth: maxChipWidth }]}
           />
           <Chip
             role="checkbox"
