@@ -92,28 +92,6 @@ export function deleteRecord(
   return database.commitChanges(() => createDeleteChanges(database, collection, [id]));
 }
 
-/** Hides the record `id` of each of `collections` at once. Nothing is written until `commit`. */
-export function beginDeletion(
-  database: LocalDatabase,
-  collections: readonly OwnerCollection[],
-  id: string,
-) {
-  function setHidden(isHidden: boolean) {
-    collections.forEach((collection) => database.setRecordHidden(collection, id, isHidden));
-  }
-  setHidden(true);
-  return {
-    undo: () => setHidden(false),
-    // After a failed write, the records are visible again.
-    commit: () =>
-      database
-        .commitChanges(() =>
-          collections.flatMap((name) => createDeleteChanges(database, name, [id])),
-        )
-        .finally(() => setHidden(false)),
-  };
-}
-
 /** Caches a function's result ahead of the next server snapshot. A null `record` removes `id`. */
 export function cacheServerRecord<Name extends ServerCollection>(
   database: LocalDatabase,

@@ -169,6 +169,17 @@ describe('guest upload', () => {
     expect(uploaded.map(({ name }) => name)).toEqual(['Marcus Lee']);
   });
 
+  test('players that a full account already has need no room', async () => {
+    const namesakes = guestRecords.players.map(({ name }) => buildPlayer({ name }));
+    const accountPlayers = [...namesakes, ...buildAccountPlayers(22)];
+    await openAsGuest({ records: guestRecords, accountPlayers });
+
+    await submitSignIn();
+
+    expect(screen.getAllByText(/^Games go to the player/)).toHaveLength(3);
+    expect(screen.queryByText(/^Room for/)).toBeNull();
+  });
+
   test('a failed upload says that nothing is lost', async () => {
     const { services } = await openAsGuest({ records: guestRecords });
     await submitSignIn();
@@ -284,6 +295,23 @@ describe('settings', () => {
     await press('Sign out anyway');
 
     expect(screen.getByText('Guest · saved on this device')).toBeOnTheScreen();
+  });
+
+  test('sign-out writes a deletion whose Undo is still offered', async () => {
+    const fixture = buildFixture();
+    const { services } = await renderApp({
+      tier: 'free',
+      records: { fixtures: [fixture] },
+      route: 'FixtureEditor',
+      params: { fixtureId: fixture.id },
+    });
+    await press('Delete fixture');
+    await navigateTo('Settings');
+
+    await press('Sign out');
+    await press('Sign out');
+
+    expect(services.server.getDocument('fixtures', fixture.id).deleted).toBe(true);
   });
 
   test('sign-out warns about an unsaved board', async () => {

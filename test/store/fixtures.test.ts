@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/domain/dates';
+import { beginDeletion } from '@/store/deletion';
 import {
   createFixture,
   editFixture,
@@ -7,7 +8,7 @@ import {
 } from '@/store/fixtureActions';
 import { findNextOccurrence, findUnpickedOccurrenceToday, toMatchDetails } from '@/store/fixtures';
 import { getPickDetails, selectPickState } from '@/store/pick';
-import { beginDeletion, deleteRecord, saveRecord } from '@/store/recordActions';
+import { deleteRecord, saveRecord } from '@/store/recordActions';
 import { getActiveSquad } from '@/store/squads';
 
 import { buildMatch, buildSquad, NOW, SQUAD_ID } from '../support/factories';

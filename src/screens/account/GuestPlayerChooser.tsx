@@ -34,6 +34,7 @@ export function GuestPlayerChooser({
 }: GuestPlayerChooserProps) {
   const navigation = useNavigation();
   const { candidates, capacity } = plan;
+  const newPlayerCount = candidates.filter(({ namesakeId }) => !namesakeId).length;
   const capacityLabel = capacity === 0 ? 'no more players' : formatCount(capacity, 'more player');
 
   function togglePlayer(id: string) {
@@ -45,7 +46,7 @@ export function GuestPlayerChooser({
   if (candidates.length === 0) return null;
   return (
     <>
-      {candidates.length > capacity && (
+      {newPlayerCount > capacity && (
         <Notice
           icon="people"
           tone="warning"

@@ -83,7 +83,7 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
       header={<StackHeader title={TITLE} />}
       footer={
         <>
-          {failureTitle && (
+          {!!failureTitle && (
             <Notice
               icon="alert-circle"
               tone="danger"
@@ -115,7 +115,7 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
     >
       <RecordCounts title="Saved on this device as a guest" records={guestData} />
       <Text colour="textMuted">
-        Upload them to have them wherever you sign in. Anything you leave stays on this device.
+        Upload them to have them wherever you sign in. Until then they stay on this device.
       </Text>
       {isAccountLoaded ? (
         <GuestPlayerChooser

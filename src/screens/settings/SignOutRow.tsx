@@ -1,5 +1,6 @@
 import { confirmAction } from '@/components/confirmAction';
 import { ListRow } from '@/components/ListRow';
+import { showToast } from '@/components/toast';
 import { formatCount } from '@/domain/text';
 import { useApp } from '@/store/appContext';
 import { selectBoard } from '@/store/board';
@@ -14,6 +15,8 @@ export function SignOutRow() {
   const { session, database } = useApp();
 
   async function signOut() {
+    // A deletion is written when its Undo toast expires, which must precede the sign-out.
+    showToast(null);
     const unsyncedCount = database.getState().pendingEntries.size;
     const boardWarning = selectBoard(database.getState())
       ? ' The teams you haven’t saved will be lost.'
