@@ -207,7 +207,7 @@ describe('Paste a list', () => {
 
   test('a new player is rated in the preview', async () => {
     const { readState } = await pasteList('Ana, Ben');
-    fireEvent(screen.getByRole('slider', { name: 'Rating of Ana' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Rating of Ana' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
     await press('Add 2 and tick 2');
@@ -285,7 +285,7 @@ describe('Paste a list', () => {
     await press('Edit text');
     await enterText('The list from your chat', 'Ben\nAna');
     await press('Find the names');
-    expect(screen.getByRole('slider', { name: 'Rating of Ana' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Rating of Ana' })).toHaveAccessibilityValue({
       text: '4.5 out of 10',
     });
   });

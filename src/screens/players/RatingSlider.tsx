@@ -61,7 +61,8 @@ export function RatingSlider({ label, value, onChange }: RatingSliderProps) {
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS has no trait for role="slider", so VoiceOver would not send the actions.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={MAX_RATING / RATING_STEP}
