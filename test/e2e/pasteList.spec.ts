@@ -26,7 +26,7 @@ test('a fresh install gets from ten pasted names to teams in 3 taps', async ({ a
   const lines = names.map((name, index) => `${index + 1}. ${name}`);
   await openWithClipboard({ app, page }, ['Thursday 7pm ⚽', ...lines].join('\n'));
 
-  await app.tap('Paste names from your chat');
+  await app.tap('Paste names from chat');
   await app.tap('Add 10 and tick 10');
   await app.tap('Balance');
 
@@ -37,7 +37,7 @@ test('a short list with a repeated name takes 5 taps', async ({ app, page }) => 
   const text = readFileSync('test/fixtures/signup-lists/numbered.txt', 'utf8');
   await openWithClipboard({ app, page }, text);
 
-  await app.tap('Paste names from your chat');
+  await app.tap('Paste names from chat');
   await app.tap('Someone else', 'radio');
   await app.tap('Add 7 and tick 7');
   await app.tap('Balance');

@@ -23,7 +23,7 @@ export function AddPlayersActions({ variant }: Pick<ButtonProps, 'variant'>) {
   return (
     <>
       <Button
-        label="Paste names from your chat"
+        label="Paste names from chat"
         icon="clipboard-outline"
         variant={variant}
         onPress={() => navigation.navigate('PasteList')}

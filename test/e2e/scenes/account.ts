@@ -44,6 +44,7 @@ export const scenes: Scenes = {
     await app.signIn(await createTestAccount({ records: { players } }));
     await page.getByText('Room for 5 more players').waitFor();
   },
+  'sign-in-required': ({ app }) => app.openAsGuest({ path: '/sync' }),
   'sync-needs-connection': async ({ app, page }) => {
     const { account } = await app.openAsOrganiser();
     await page.route(/documents:batchGet/, (route) => route.abort());

@@ -53,6 +53,11 @@ export const scenes: Scenes = {
     await app.tap('Pick Team');
     await page.getByText('Picking for tonight, 19:00').waitFor();
   },
+  'card-menu': async ({ app, page }) => {
+    await app.openAsGuest({ records, now: AFTERNOON });
+    await app.tap(/^Tonight, 19:00/);
+    await page.getByText('Skip this week').waitFor();
+  },
   'card-due': async ({ app, page }) => {
     await app.openAsGuest({ records });
     await page.getByText('Time to pick the teams').waitFor();

@@ -1,4 +1,4 @@
-import { buildFixture, buildSquad, NOW } from '../../support/factories';
+import { buildFixture, buildMatch, buildSquad, NOW } from '../../support/factories';
 import { buildLongSquad, buildPickPreferences } from '../../support/pick';
 import { buildSeason } from '../../support/season';
 import type { Scenes } from '../support/scenes';
@@ -30,11 +30,27 @@ export const scenes: Scenes = {
     await app.tap('Back');
     await page.getByText('Back to your teams').waitFor();
   },
+  'other-squad-board': async ({ app, page }) => {
+    const records = buildSeason();
+    records.squads.push(buildSquad({ id: 'squad-2', name: 'Over-50s Walking Football Club' }));
+    const board = { match: buildMatch({ squadId: 'squad-2' }), requestKey: '' };
+    const preferences = { ...buildPickPreferences(records.players), board };
+    await app.openAsGuest({ records, preferences });
+    await app.tap('Balance');
+    await page.getByText('Discard your other teams?').waitFor();
+  },
   search: async ({ app, page }) => {
     await openPick(app, 6, { records: buildLongSquad() });
     await app.tap('Search squad');
     await page.getByRole('searchbox').fill('luka');
     await page.getByText('Add “luka”').waitFor();
+  },
+  'add-from-pool': async ({ app, page }) => {
+    const records = buildSeason({ matchCount: 0 });
+    records.players.slice(2).forEach((player) => (player.squadIds = []));
+    await app.openAsGuest({ records });
+    await app.tap('Add someone new');
+    await page.getByText('Not in this squad').first().waitFor();
   },
   scrolled: async ({ app, page }) => {
     await openPick(app, 6, { records: buildLongSquad() });

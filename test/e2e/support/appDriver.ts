@@ -49,13 +49,18 @@ export class AppDriver {
     return { account, toServerId };
   }
 
-  /** Signs in through the form and waits for the first sync. */
-  async signIn({ id, email, password }) {
+  /** Signs in through the form, without waiting for the first sync. */
+  async submitSignIn({ email, password }) {
     await this.openPath('/sign-in');
     await this.page.getByRole('textbox', { name: 'Email' }).fill(email);
     await this.page.getByLabel('Password', { exact: true }).fill(password);
     await this.tap('Sign in');
     await this.page.waitForURL((url) => url.pathname !== '/sign-in');
+  }
+
+  /** Signs in through the form and waits for the first sync. */
+  async signIn({ id, email, password }) {
+    await this.submitSignIn({ email, password });
     const firstSyncKey = `evensides:${id}:preferences:firstSyncComplete`;
     await expect
       .poll(() => this.page.evaluate((key) => localStorage.getItem(key), firstSyncKey), {
