@@ -15,7 +15,7 @@ import { AppNavigation } from '@/navigation/AppNavigation';
 import type { Services } from '@/services/services';
 import { AppContext } from '@/store/appContext';
 import { createSession } from '@/store/session';
-import { createThemedStyles, MAX_CONTENT_WIDTH } from '@/theme';
+import { createThemedStyles, MAX_CONTENT_WIDTH, ThemeProvider } from '@/theme';
 import { fontSources } from '@/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -62,7 +62,7 @@ function AppContent({ services }: { services: Services }) {
   );
 }
 
-export function App({ services }: { services: Services }) {
+function AppFrame({ services }: { services: Services }) {
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -73,6 +73,14 @@ export function App({ services }: { services: Services }) {
         </View>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ThemeProvider>
+      <AppFrame services={services} />
+    </ThemeProvider>
   );
 }
 

@@ -1,13 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStatusBarStyle } from '@/hooks/useStatusBarStyle';
 import { spacing } from '@/theme';
 
+import { Button } from './Button';
 import { GradientPanel } from './GradientPanel';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+
+/** Below this width, the label of an action would make the title or subtitle wrap. */
+const MIN_LABELLED_WIDTH = 370;
+
+export function TabHeaderAction(props: { icon: IconName; label: string; onPress(): unknown }) {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_LABELLED_WIDTH ? (
+    <Button variant="onFill" size="small" {...props} />
+  ) : (
+    <IconButton colour="onFill" background="onFillTint" {...props} />
+  );
+}
 
 interface TabHeaderProps {
   title: string;

@@ -8,10 +8,6 @@ const upgradePrompts = {
     title: `You’ve reached ${FREE_PLAYER_LIMIT} players`,
     message: `The free plan holds ${FREE_PLAYER_LIMIT} players. Upgrade for as many as you like, or delete someone who no longer plays.`,
   },
-  readOnlyPlayer: {
-    title: 'This player is read-only',
-    message: `On the free plan you can edit your first ${FREE_PLAYER_LIMIT} players. The others can still be picked or deleted.`,
-  },
   teamStyles: {
     title: 'Your own names and colours',
     message: 'Upgrade to name your teams and choose their shirts.',

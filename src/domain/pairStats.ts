@@ -3,6 +3,7 @@ import {
   addResult,
   getCountedSides,
   getSideResult,
+  getWinRate,
   isPlayed,
   type PlayedMatch,
   type ResultCounts,
@@ -71,10 +72,6 @@ export function listUniquePairs(table: PairTable, relation: Relation): PairRecor
     .filter(({ playerId, otherPlayerId, wins, losses }) =>
       relation === 'rivals' && wins !== losses ? wins > losses : playerId < otherPlayerId,
     );
-}
-
-export function getWinRate({ wins, gameCount }: ResultCounts): number {
-  return gameCount === 0 ? 0 : wins / gameCount;
 }
 
 /** Returns the pairs with enough shared games, best first by `order`, then by the other measure. */

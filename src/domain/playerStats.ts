@@ -1,7 +1,7 @@
 import type { Side } from './lineup';
 import type { Match } from './records';
 
-export const FORM_LENGTH = 5;
+const FORM_LENGTH = 5;
 
 export type Result = 'win' | 'draw' | 'loss';
 
@@ -69,6 +69,10 @@ export function addResult(counts: ResultCounts, result: Result): void {
   else counts.losses += 1;
 }
 
+export function getWinRate({ wins, gameCount }: ResultCounts): number {
+  return gameCount === 0 ? 0 : wins / gameCount;
+}
+
 /** Adds a result that is older than every result already in `stats`. */
 function addOlderResult(stats: PlayerStats, result: Result): void {
   stats.streak ??= { result, length: 0 };
@@ -76,7 +80,7 @@ function addOlderResult(stats: PlayerStats, result: Result): void {
   if (isStreakUnbroken && stats.streak.result === result) stats.streak.length += 1;
   if (stats.form.length < FORM_LENGTH) stats.form.unshift(result);
   addResult(stats, result);
-  stats.winRate = stats.wins / stats.gameCount;
+  stats.winRate = getWinRate(stats);
 }
 
 /** Derives the record of every player who counts in a played match, by player id. */

@@ -6,7 +6,7 @@ import {
   type ServerCollection,
   type SyncedRecord,
 } from '@/domain/collections';
-import { isNewerVersion } from '@/domain/merge';
+import { isNewerVersion, mergeRecords } from '@/domain/merge';
 import type { RemoteSnapshot } from '@/services/remoteDatabase';
 
 import type { EntryChange } from './databaseState';
@@ -38,10 +38,10 @@ export function mergeRemoteRecord(
   remote: SyncedRecord,
 ): EntryChange[] {
   const local = database.getEntry(collection, remote.id);
-  const isRemoteNewer = !isSyncedEntry(local) || isNewerVersion(remote, local.record);
-  if (!isRemoteNewer && (!local.pending || isNewerVersion(local.record, remote))) return [];
   // An acknowledged record keeps its identity, so that no selector recomputes.
-  const record = isRemoteNewer ? remote : local.record;
+  const record = isSyncedEntry(local) ? mergeRecords(local.record, remote) : remote;
+  const isAcknowledged = local?.pending && !isNewerVersion(record, remote);
+  if (record === local?.record && !isAcknowledged) return [];
   return [{ collection, id: remote.id, entry: { collection, record, pending: false } }];
 }
 

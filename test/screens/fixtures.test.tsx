@@ -201,10 +201,18 @@ describe('next fixture card', () => {
     expect(screen.getByText('Picking for tonight, 19:00')).toBeVisible();
   });
 
-  test('the menu reverts Pick Team', async () => {
+  test('the menu does not offer to stop picking on the day of the game', async () => {
     await renderFixtures();
     await press('Pick Team');
     await press(/Picking for tonight/);
+    expect(screen.getByText('Skip this week')).toBeOnTheScreen();
+    expect(screen.queryByText('Stop picking for this game')).toBeNull();
+  });
+
+  test('the menu reverts Pick Team for a later day', async () => {
+    await renderFixtures({ records: { fixtures: [{ ...FIXTURE, weekday: 5 }] } });
+    await press('Pick Team');
+    await press(/Picking for tomorrow/);
     await press('Stop picking for this game');
     expect(screen.getByRole('button', { name: 'Pick Team' })).toBeVisible();
   });

@@ -3,12 +3,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Column } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { scrollProps } from '@/components/ScrollArea';
 import { SkeletonList } from '@/components/Skeleton';
-import { TabHeader } from '@/components/TabHeader';
+import { TabHeader, TabHeaderAction } from '@/components/TabHeader';
 import { formatMatchCount, type HistoryItem } from '@/domain/history';
 import { formatCount } from '@/domain/text';
 import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
@@ -33,11 +32,9 @@ function MatchesHeader({ subtitle }: { subtitle: string }) {
       title="Matches"
       subtitle={subtitle}
       action={
-        <Button
+        <TabHeaderAction
           label="Past match"
           icon="add"
-          variant="onFill"
-          size="small"
           onPress={() => navigation.navigate('PastMatch')}
         />
       }

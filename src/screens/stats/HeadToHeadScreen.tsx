@@ -33,12 +33,18 @@ const RELATIONS = [
   { value: 'rivals', label: 'Against' },
 ] as const;
 
-function PlayerColumn({ player, onPress }: { player: Player; onPress(playerId: string): void }) {
+interface PlayerColumnProps {
+  player: Player;
+  shortName?: string;
+  onPress(playerId: string): void;
+}
+
+function PlayerColumn({ player, shortName, onPress }: PlayerColumnProps) {
   return (
-    <Touchable style={styles.player} onPress={() => onPress(player.id)}>
+    <Touchable aria-label={player.name} style={styles.player} onPress={() => onPress(player.id)}>
       <Avatar name={player.name} size={60} />
-      <Text variant="label" colour="onFill" align="center" numberOfLines={2} style={styles.name}>
-        {player.name}
+      <Text variant="label" colour="onFill" align="center" numberOfLines={1} style={styles.name}>
+        {shortName}
       </Text>
     </Touchable>
   );
@@ -79,7 +85,7 @@ export function HeadToHeadScreen({ navigation, route }: ScreenProps<'HeadToHead'
   return (
     <MatchListScreen header={<StackHeader title="Head to head" />} matches={matches}>
       <GradientPanel gradient="scoreboard" style={styles.panel}>
-        <PlayerColumn player={player} onPress={openPlayer} />
+        <PlayerColumn player={player} shortName={name} onPress={openPlayer} />
         <Column fill accessible style={[layoutStyles.centred, styles.summary]}>
           <Text variant="numberLarge" colour="onFill" numberOfLines={1} adjustsFontSizeToFit>
             {matches.length > 0 ? summary.figure : '–'}
@@ -88,7 +94,7 @@ export function HeadToHeadScreen({ navigation, route }: ScreenProps<'HeadToHead'
             {matches.length > 0 ? summary.caption : formatCount(0, 'game')}
           </Text>
         </Column>
-        <PlayerColumn player={otherPlayer} onPress={openPlayer} />
+        <PlayerColumn player={otherPlayer} shortName={otherName} onPress={openPlayer} />
       </GradientPanel>
       <SegmentedControl<Relation>
         label="Games"

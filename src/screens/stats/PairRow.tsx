@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { getShortNames } from '@/domain/names';
-import { getWinRate, type PairRecord, type Relation } from '@/domain/pairStats';
-import { formatPercent, type ResultCounts } from '@/domain/playerStats';
+import type { PairRecord, Relation } from '@/domain/pairStats';
+import { formatPercent, getWinRate, type ResultCounts } from '@/domain/playerStats';
 import { formatCount } from '@/domain/text';
 import { useDatabase } from '@/store/appContext';
 import { spacing } from '@/theme';
+
+/** Below this width, two avatars would make both lines wrap. */
+const MIN_TWO_AVATAR_WIDTH = 360;
 
 /** Returns "Priya leads" or "level". */
 export function describeLead({ wins, losses }: ResultCounts, name = '', otherName = ''): string {
@@ -25,6 +28,7 @@ interface PairRowProps {
 
 export function PairRow({ pair, relation, squadId }: PairRowProps) {
   const navigation = useNavigation();
+  const isWide = useWindowDimensions().width >= MIN_TWO_AVATAR_WIDTH;
   const { playerId, otherPlayerId, gameCount, wins, losses } = pair;
   const player = useDatabase((state) => state.players.get(playerId));
   const otherPlayer = useDatabase((state) => state.players.get(otherPlayerId));
@@ -42,14 +46,16 @@ export function PairRow({ pair, relation, squadId }: PairRowProps) {
           : `Met ${formatCount(gameCount, 'time')} · ${describeLead(pair, name, otherName)}`
       }
       leading={
-        <View style={styles.avatars}>
-          {namesBoth && (
-            <View style={styles.overlapped}>
-              <Avatar name={player.name} />
-            </View>
-          )}
-          <Avatar name={otherPlayer.name} />
-        </View>
+        (isWide || !namesBoth) && (
+          <View style={styles.avatars}>
+            {namesBoth && (
+              <View style={styles.overlapped}>
+                <Avatar name={player.name} />
+              </View>
+            )}
+            <Avatar name={otherPlayer.name} />
+          </View>
+        )
       }
       trailing={
         <Text variant="heading">

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
@@ -25,24 +25,25 @@ import { MatchListScreen } from './MatchListScreen';
 import { FigurePanel, formatStreak, FormStrip, RecordBar } from './ResultViews';
 import { TopPairs } from './TopPairs';
 
-const MAX_LARGE_NAME_LENGTH = 16;
+const MAX_LARGE_NAME_LENGTH = 14;
+const MIN_LARGE_NAME_WIDTH = 360;
 
 function PlayerIdentity({ player }: { player: Player }) {
   const styles = useStyles();
   const squads = useSquads().filter(({ id }) => player.squadIds.includes(id));
+  const isWide = useWindowDimensions().width >= MIN_LARGE_NAME_WIDTH;
+  const isNameLarge = isWide && player.name.length <= MAX_LARGE_NAME_LENGTH;
   const details = [POSITION_LABELS[player.position], ...squads.map(({ name }) => name)];
   return (
     <Row gap="md">
-      <Avatar name={player.name} size={62} />
+      <Avatar name={player.name} size={isWide ? 62 : 48} />
       <Column fill>
-        <Text
-          role="heading"
-          variant={player.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
-          align="left"
-        >
+        <Text role="heading" variant={isNameLarge ? 'title' : 'heading'} align="left">
           {player.name}
         </Text>
-        <Text colour="textMuted">{details.join(' · ')}</Text>
+        <Text variant={isWide ? 'body' : 'caption'} colour="textMuted">
+          {details.join(' · ')}
+        </Text>
       </Column>
       <View accessible role="img" aria-label={`Rating ${player.rating}`} style={styles.rating}>
         <Text variant="heading" colour="primaryText">

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/layout';
 import type { Option } from '@/components/SegmentedControl';
+import { spacing } from '@/theme';
 
 interface SortChipsProps<Value> {
   options: readonly Option<Value>[];
@@ -27,4 +28,4 @@ export function SortChips<Value>({ options, value, onChange }: SortChipsProps<Va
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: 10 } });
+const styles = StyleSheet.create({ chip: { flexGrow: 1, paddingHorizontal: spacing.xs } });

@@ -1,3 +1,4 @@
+import { createContext, useContext, type PropsWithChildren } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import {
@@ -38,8 +39,16 @@ const darkTheme: Theme = {
   shadows: { card: '0 2px 8px rgba(0, 0, 0, 0.25)', raised: '0 8px 24px rgba(0, 0, 0, 0.5)' },
 };
 
+const ThemeContext = createContext(lightTheme);
+
+/** Follows the system colour scheme with one subscription for the whole app. */
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet once per theme and returns the hook that selects the current one. */
