@@ -1,7 +1,7 @@
-import type { Side } from './lineup';
+import { getOppositeSide, SIDES, type Side } from './lineup';
 import {
   addResult,
-  getCountedSides,
+  getCountedIds,
   getSideResult,
   getWinRate,
   isPlayed,
@@ -28,16 +28,8 @@ function createEmptyPair(playerId: string, otherPlayerId: string): PairRecord {
   return { playerId, otherPlayerId, gameCount: 0, wins: 0, draws: 0, losses: 0 };
 }
 
-function hasRelation(
-  sides: ReadonlyMap<string, Side>,
-  playerId: string,
-  otherPlayerId: string,
-  relation: Relation,
-): boolean {
-  const side = sides.get(playerId);
-  const otherSide = sides.get(otherPlayerId);
-  if (!side || !otherSide || playerId === otherPlayerId) return false;
-  return (side === otherSide) === (relation === 'partners');
+function getRelatedSide(side: Side, relation: Relation): Side {
+  return relation === 'partners' ? side : getOppositeSide(side);
 }
 
 /** With `onlyPlayerId`, the table holds that player's row alone. */
@@ -48,19 +40,21 @@ export function computePairTable(
 ): PairTable {
   const table: PairTable = new Map();
   for (const match of matches.filter(isPlayed)) {
-    const sides = getCountedSides(match);
-    sides.forEach((side, playerId) => {
-      if (onlyPlayerId !== undefined && playerId !== onlyPlayerId) return;
+    const countedIds = getCountedIds(match);
+    for (const side of SIDES) {
       const result = getSideResult(match, side);
-      const pairs = table.get(playerId) ?? new Map<string, PairRecord>();
-      if (pairs.size === 0) table.set(playerId, pairs);
-      for (const otherPlayerId of sides.keys()) {
-        if (!hasRelation(sides, playerId, otherPlayerId, relation)) continue;
-        const pair = pairs.get(otherPlayerId) ?? createEmptyPair(playerId, otherPlayerId);
-        if (pair.gameCount === 0) pairs.set(otherPlayerId, pair);
-        addResult(pair, result);
+      for (const playerId of countedIds[side]) {
+        if (onlyPlayerId !== undefined && playerId !== onlyPlayerId) continue;
+        const pairs = table.get(playerId) ?? new Map<string, PairRecord>();
+        if (pairs.size === 0) table.set(playerId, pairs);
+        for (const otherPlayerId of countedIds[getRelatedSide(side, relation)]) {
+          if (otherPlayerId === playerId) continue;
+          const pair = pairs.get(otherPlayerId) ?? createEmptyPair(playerId, otherPlayerId);
+          if (pair.gameCount === 0) pairs.set(otherPlayerId, pair);
+          addResult(pair, result);
+        }
       }
-    });
+    }
   }
   return table;
 }
@@ -95,7 +89,10 @@ export function countMissingSharedGames(pairs: readonly PairRecord[]): number {
 
 /** Returns the played matches in which `playerId` counts, in the order given. */
 export function filterPlayerMatches(matches: readonly Match[], playerId: string): PlayedMatch[] {
-  return matches.filter(isPlayed).filter((match) => getCountedSides(match).has(playerId));
+  return matches.filter(isPlayed).filter((match) => {
+    const { teamA, teamB } = getCountedIds(match);
+    return teamA.includes(playerId) || teamB.includes(playerId);
+  });
 }
 
 /** Returns the played matches in which both players count, on the sides that `relation` implies. */
@@ -104,7 +101,12 @@ export function filterPairMatches(
   { playerId, otherPlayerId }: Pick<PairRecord, 'playerId' | 'otherPlayerId'>,
   relation: Relation,
 ): PlayedMatch[] {
-  return matches
-    .filter(isPlayed)
-    .filter((match) => hasRelation(getCountedSides(match), playerId, otherPlayerId, relation));
+  return matches.filter(isPlayed).filter((match) => {
+    const countedIds = getCountedIds(match);
+    return SIDES.some(
+      (side) =>
+        countedIds[side].includes(playerId) &&
+        countedIds[getRelatedSide(side, relation)].includes(otherPlayerId),
+    );
+  });
 }

@@ -1,4 +1,4 @@
-import type { Side } from './lineup';
+import { SIDES, type Side } from './lineup';
 import type { Match } from './records';
 
 const FORM_LENGTH = 5;
@@ -49,17 +49,15 @@ export function getSideResult({ scoreA, scoreB }: PlayedMatch, side: Side): Resu
   return scoreA > scoreB === (side === 'teamA') ? 'win' : 'loss';
 }
 
-/** Maps each player id to its side. A player listed on both sides counts on neither. */
-export function getCountedSides({ lineup }: Match): Map<string, Side> {
-  const sides = new Map<string, Side>();
-  for (const { id } of lineup.teamA) sides.set(id, 'teamA');
-  for (const { id } of lineup.teamB) {
-    if (!sides.has(id)) sides.set(id, 'teamB');
-  }
-  for (const { id } of lineup.teamB) {
-    if (sides.get(id) === 'teamA') sides.delete(id);
-  }
-  return sides;
+function subtractIds(ids: string[], excludedIds: string[]): string[] {
+  return ids.filter((id, index) => ids.indexOf(id) === index && !excludedIds.includes(id));
+}
+
+/** Returns each player id of a side once. A player listed on both sides counts on neither. */
+export function getCountedIds({ lineup }: Match): Record<Side, string[]> {
+  const idsA = lineup.teamA.map(({ id }) => id);
+  const idsB = lineup.teamB.map(({ id }) => id);
+  return { teamA: subtractIds(idsA, idsB), teamB: subtractIds(idsB, idsA) };
 }
 
 export function addResult(counts: ResultCounts, result: Result): void {
@@ -87,11 +85,15 @@ function addOlderResult(stats: PlayerStats, result: Result): void {
 export function computePlayerStats(matches: readonly Match[]): Map<string, PlayerStats> {
   const statsByPlayerId = new Map<string, PlayerStats>();
   for (const match of matches.filter(isPlayed).sort(compareNewestFirst)) {
-    getCountedSides(match).forEach((side, playerId) => {
-      const stats = statsByPlayerId.get(playerId) ?? createEmptyStats();
-      if (stats.gameCount === 0) statsByPlayerId.set(playerId, stats);
-      addOlderResult(stats, getSideResult(match, side));
-    });
+    const countedIds = getCountedIds(match);
+    for (const side of SIDES) {
+      const result = getSideResult(match, side);
+      for (const playerId of countedIds[side]) {
+        const stats = statsByPlayerId.get(playerId) ?? createEmptyStats();
+        if (stats.gameCount === 0) statsByPlayerId.set(playerId, stats);
+        addOlderResult(stats, result);
+      }
+    }
   }
   return statsByPlayerId;
 }

@@ -7,6 +7,9 @@ const UNPAIRED_SURROGATES = /\p{Cs}/gu;
 const EDGE_SPACES_AND_JOINERS = /^[ \u200C\u200D]+|(?<![ \u200C\u200D])[ \u200C\u200D]+$/g;
 const MARKS_AND_JOINERS = /[\u0300-\u036F\u0591-\u05C7\u064B-\u065F\u200C\u200D]|\uFE0F/g;
 
+/** Text that normalisation leaves unchanged; most names, so lists skip that work. */
+const CLEAN_ASCII = /^[!-~]+(?: [!-~]+)*$/;
+
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ł: 'l',
@@ -35,6 +38,7 @@ export function normalizeText(text: string): string {
 
 /** Returns lower-case text without accents, for substring search and sorting. */
 export function toSearchKey(text: string): string {
+  if (CLEAN_ASCII.test(text)) return text.toLowerCase();
   return normalizeText(text)
     .normalize('NFKD')
     .replace(MARKS_AND_JOINERS, '')

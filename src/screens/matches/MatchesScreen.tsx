@@ -25,6 +25,9 @@ import { HistoryRow } from './HistoryRow';
 import { HistorySummaryCard } from './HistorySummaryCard';
 import { useHistory } from './useHistory';
 
+/** FlashList's default on phones; its web default renders twice as much outside the viewport. */
+const DRAW_DISTANCE = 250;
+
 function MatchesHeader({ subtitle }: { subtitle: string }) {
   const navigation = useNavigation();
   return (
@@ -88,6 +91,7 @@ function MatchHistory() {
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
         // A newly saved match would otherwise be inserted above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
