@@ -1,4 +1,5 @@
 import { SIDES, type Side } from './lineup';
+import { memoizeByIdentity } from './memoize';
 import type { Match } from './records';
 
 const FORM_LENGTH = 5;
@@ -54,11 +55,11 @@ function subtractIds(ids: string[], excludedIds: string[]): string[] {
 }
 
 /** Returns each player id of a side once. A player listed on both sides counts on neither. */
-export function getCountedIds({ lineup }: Match): Record<Side, string[]> {
+export const getCountedIds = memoizeByIdentity(({ lineup }: Match): Record<Side, string[]> => {
   const idsA = lineup.teamA.map(({ id }) => id);
   const idsB = lineup.teamB.map(({ id }) => id);
   return { teamA: subtractIds(idsA, idsB), teamB: subtractIds(idsB, idsA) };
-}
+});
 
 export function addResult(counts: ResultCounts, result: Result): void {
   counts.gameCount += 1;

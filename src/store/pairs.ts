@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/domain/memoize';
 import {
   computePairTable,
   listUniquePairs,
@@ -7,7 +8,6 @@ import {
 import type { Match } from '@/domain/records';
 
 import type { DatabaseState } from './databaseState';
-import { memoizeByIdentity } from './memoize';
 import { selectSquadMatches } from './selectors';
 
 function memoizePairs(relation: Relation) {

@@ -5,13 +5,13 @@ import { UserFacingError } from '@/domain/errors';
 import { idSchema, teamSizeSchema } from '@/domain/fields';
 import { getWeekday, isPicked, isSkipped } from '@/domain/fixtures';
 import { DEFAULT_TEAM_SIZE, MAX_POOL_SIZE } from '@/domain/limits';
+import { memoizeByIdentity } from '@/domain/memoize';
 import { matchSchema, type Match, type MatchInput, type Player } from '@/domain/records';
 
 import type { MatchDetails } from './board';
 import type { DatabaseState } from './databaseState';
 import { findOccurrence, toMatchDetails } from './fixtures';
 import type { LocalDatabase } from './localDatabase';
-import { memoizeByIdentity } from './memoize';
 import { setSquadMembership } from './players';
 import { definePreference } from './preferences';
 import { selectSquadPlayers } from './selectors';

@@ -1,12 +1,12 @@
 import { UserFacingError } from '@/domain/errors';
 import { FREE_PLAYER_LIMIT, MAX_SQUADS_PER_PLAYER } from '@/domain/limits';
+import { memoizeByIdentity } from '@/domain/memoize';
 import type { Player, RecordInput } from '@/domain/records';
 import { getReadOnlyPlayerIds, getRemainingPlayerCount } from '@/domain/tiers';
 
 import type { AppContextValue } from './appContext';
 import type { DatabaseState, EntryChange } from './databaseState';
 import type { LocalDatabase } from './localDatabase';
-import { memoizeByIdentity } from './memoize';
 import { createSaveChange, updateRecord } from './recordActions';
 import { selectTier } from './selectors';
 import { saveDefaultSquad } from './squads';

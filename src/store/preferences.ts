@@ -1,8 +1,9 @@
 import type * as z from 'zod';
 
+import { memoizeByIdentity } from '@/domain/memoize';
+
 import type { DatabaseState } from './databaseState';
 import type { LocalDatabase } from './localDatabase';
-import { memoizeByIdentity } from './memoize';
 
 /** A validated value that is stored per account on this device and never synced. */
 export interface Preference<Value> {

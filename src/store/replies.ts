@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { DEFAULT_RATING } from '@/domain/limits';
+import { memoizeByIdentity } from '@/domain/memoize';
 import type { Rsvp } from '@/domain/records';
 import {
   getPlayerIdPrefix,
@@ -14,7 +15,6 @@ import type { DatabaseState } from './databaseState';
 import { deriveRecordId } from './derivedIds';
 import { requireConnection } from './links';
 import type { LocalDatabase } from './localDatabase';
-import { memoizeByIdentity } from './memoize';
 import { addPlayers } from './players';
 import { definePreference } from './preferences';
 import { cacheServerRecord } from './recordActions';

@@ -1,10 +1,10 @@
 import type { Tier } from '@/domain/fields';
+import { memoizeByIdentity } from '@/domain/memoize';
 import { sortByName } from '@/domain/names';
 import { compareNewestFirst, computePlayerStats, type PlayerStats } from '@/domain/playerStats';
 import type { Match, Player } from '@/domain/records';
 
 import type { DatabaseState } from './databaseState';
-import { memoizeByIdentity } from './memoize';
 
 // Every selector returns the same reference until the records that it reads change.
 

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
+import { memoizeByIdentity } from '@/domain/memoize';
 import type { RecordInput, Squad } from '@/domain/records';
 
 import { useApp, useDatabase } from './appContext';
 import type { DatabaseState } from './databaseState';
 import type { LocalDatabase } from './localDatabase';
-import { memoizeByIdentity } from './memoize';
 import { definePreference } from './preferences';
 import { createSaveChange } from './recordActions';
 

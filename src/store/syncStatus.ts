@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
+import { memoizeByIdentity } from '@/domain/memoize';
+
 import type { DatabaseState } from './databaseState';
-import { memoizeByIdentity } from './memoize';
 import { definePreference } from './preferences';
 import type { SyncState } from './syncEngine';
 import { isSyncedEntry, type SyncedEntry } from './syncMerge';

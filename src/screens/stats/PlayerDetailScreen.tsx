@@ -11,13 +11,13 @@ import { SectionHeader } from '@/components/Section';
 import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
 import { filterPlayerMatches } from '@/domain/pairStats';
-import { computePlayerStats, formatPercent } from '@/domain/playerStats';
+import { formatPercent } from '@/domain/playerStats';
 import { POSITION_LABELS } from '@/domain/positions';
 import type { Player } from '@/domain/records';
 import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDatabase } from '@/store/appContext';
-import { selectMatches } from '@/store/selectors';
+import { selectMatches, selectPlayerStats } from '@/store/selectors';
 import { useSquads } from '@/store/squads';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
@@ -59,7 +59,7 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
   const player = useDatabase((state) => state.players.get(playerId));
   const allMatches = useFocusedDatabase(selectMatches);
   const matches = useMemo(() => filterPlayerMatches(allMatches, playerId), [allMatches, playerId]);
-  const stats = useMemo(() => computePlayerStats(matches).get(playerId), [matches, playerId]);
+  const stats = useFocusedDatabase((state) => selectPlayerStats(state).get(playerId));
   if (!player) return <MissingRecordScreen noun="Player" />;
 
   const editButton = (

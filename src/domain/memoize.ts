@@ -4,8 +4,10 @@ export function memoizeByIdentity<Argument extends object, Result>(
 ): (argument: Argument) => Result {
   const cache = new WeakMap<Argument, { result: Result }>();
   return (argument) => {
-    const cached = cache.get(argument) ?? { result: compute(argument) };
-    cache.set(argument, cached);
-    return cached.result;
+    const cached = cache.get(argument);
+    if (cached) return cached.result;
+    const result = compute(argument);
+    cache.set(argument, { result });
+    return result;
   };
 }
