@@ -27,17 +27,27 @@ export function hasTeams({ lineup }: Pick<MatchInput, 'lineup'>): boolean {
   return lineup.teamA.length + lineup.teamB.length > 0;
 }
 
+export function hasScore<Value extends Pick<MatchInput, 'scoreA' | 'scoreB'>>(
+  match: Value,
+): match is Value & Score {
+  return match.scoreA !== null && match.scoreB !== null;
+}
+
+export function isPlayed<Value extends MatchInput>(match: Value): match is Value & Score {
+  return match.status === 'played' && hasScore(match);
+}
+
 /** Returns the status that the line-up and score imply for a match that is not called off. */
 export function deriveStatus(
   match: Pick<MatchInput, 'lineup' | 'scoreA' | 'scoreB'>,
 ): MatchInput['status'] {
-  if (match.scoreA !== null && match.scoreB !== null) return 'played';
+  if (hasScore(match)) return 'played';
   return hasTeams(match) ? 'saved' : 'draft';
 }
 
 /** Returns the score of a played match. A called-off match keeps its score, but has none to show. */
-export function getScore({ status, scoreA, scoreB }: MatchInput): Score | null {
-  return status === 'played' && scoreA !== null && scoreB !== null ? { scoreA, scoreB } : null;
+export function getScore(match: MatchInput): Score | null {
+  return isPlayed(match) ? { scoreA: match.scoreA, scoreB: match.scoreB } : null;
 }
 
 /** Returns null for a draw and for a missing score. */

@@ -1,10 +1,10 @@
 import { getOppositeSide, SIDES, type Side } from './lineup';
+import { isPlayed } from './matchState';
 import {
   addResult,
   getCountedIds,
   getSideResult,
   getWinRate,
-  isPlayed,
   type PlayedMatch,
   type ResultCounts,
 } from './playerStats';

@@ -1,4 +1,5 @@
 import { SIDES, type Side } from './lineup';
+import { getWinningSide, isPlayed, type Score } from './matchState';
 import { memoizeByIdentity } from './memoize';
 import type { Match } from './records';
 
@@ -26,14 +27,10 @@ export interface PlayerStats extends ResultCounts {
   streak: Streak | null;
 }
 
-export type PlayedMatch = Match & { scoreA: number; scoreB: number };
+export type PlayedMatch = Match & Score;
 
 export function createEmptyStats(): PlayerStats {
   return { gameCount: 0, wins: 0, draws: 0, losses: 0, winRate: 0, form: [], streak: null };
-}
-
-export function isPlayed(match: Match): match is PlayedMatch {
-  return match.status === 'played' && match.scoreA !== null && match.scoreB !== null;
 }
 
 /** Orders by kick-off, newest first; creation time and id make the order total. */
@@ -45,9 +42,10 @@ export function compareNewestFirst(first: Match, second: Match): number {
   );
 }
 
-export function getSideResult({ scoreA, scoreB }: PlayedMatch, side: Side): Result {
-  if (scoreA === scoreB) return 'draw';
-  return scoreA > scoreB === (side === 'teamA') ? 'win' : 'loss';
+export function getSideResult(score: Score, side: Side): Result {
+  const winningSide = getWinningSide(score);
+  if (!winningSide) return 'draw';
+  return winningSide === side ? 'win' : 'loss';
 }
 
 function subtractIds(ids: string[], excludedIds: string[]): string[] {

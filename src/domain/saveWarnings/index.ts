@@ -1,4 +1,5 @@
 import { listLineupPlayers } from '../lineup';
+import { hasScore } from '../matchState';
 import { getShortNames } from '../names';
 import type { MatchInput } from '../records';
 import { resolveTeams, type MatchTeams } from '../teamStyles';
@@ -7,7 +8,6 @@ import {
   findFutureKickoffWithScore,
   findPastKickoffWithoutScore,
   findUnlikelyScore,
-  hasScore,
 } from './matchWarnings';
 import {
   findBenchedGoalkeepers,

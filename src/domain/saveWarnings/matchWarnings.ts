@@ -1,14 +1,8 @@
 import { formatDate, formatKickoff, formatTime, toCalendarDate, toTimestamp } from '../dates';
-import type { MatchInput } from '../records';
+import { hasScore } from '../matchState';
 import type { SaveWarning, WarningContext, WarningFix } from './types';
 
 const MAX_LIKELY_MARGIN = 20;
-
-export function hasScore<Value extends MatchInput>(
-  match: Value,
-): match is Value & { scoreA: number; scoreB: number } {
-  return match.scoreA !== null && match.scoreB !== null;
-}
 
 function createTodayFix({ match, now }: WarningContext): WarningFix {
   const kickoff = toTimestamp(toCalendarDate(now), formatTime(match.kickoff));
