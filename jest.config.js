@@ -3,6 +3,7 @@ process.env.TZ = 'Europe/London';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const modulePathIgnorePatterns = ['/dist/', '<rootDir>/dev/.data/'];
+const emulatorSetupFiles = ['<rootDir>/test/support/setUpEmulatorTests.ts'];
 
 function createNodeProject(displayName, directories) {
   return {
@@ -38,7 +39,13 @@ module.exports = {
   maxWorkers: '100%',
   projects: [
     createNodeProject('unit', ['domain', 'store', 'services', 'tooling']),
-    createNodeProject('emulator', ['rules', 'functions', 'integration']),
+    { ...createNodeProject('server', ['rules', 'functions']), setupFiles: emulatorSetupFiles },
+    {
+      ...createNodeProject('integration', ['integration']),
+      resolver: '<rootDir>/test/support/resolvePhoneFirestore.js',
+      setupFiles: emulatorSetupFiles,
+      transformIgnorePatterns: ['/node_modules/(?!@firebase/firestore/)'],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

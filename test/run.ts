@@ -4,8 +4,9 @@ import { CommandError, runScript } from '../scripts/commands';
 // Usage: npm test [-- <part> [arguments for Jest or Playwright]]
 const [partName, ...extraArgs] = process.argv.slice(2);
 
-function createJestJob(projects: string[], requirement: Requirement): Job {
-  return { command: 'jest', args: [...extraArgs, '--selectProjects', ...projects], requirement };
+function createJestJob(projects: string[], requirement: Requirement, options: string[] = []): Job {
+  const args = [...extraArgs, ...options, '--selectProjects', ...projects];
+  return { command: 'jest', args, requirement };
 }
 
 function createPlaywrightJob(project: string): Job {
@@ -16,7 +17,10 @@ function createPlaywrightJob(project: string): Job {
 const TEST_JOBS = {
   unit: createJestJob(['unit'], 'nothing'),
   screens: createJestJob(['ios', 'android'], 'nothing'),
-  emulator: createJestJob(['emulator'], 'emulators'),
+  server: createJestJob(['server'], 'emulators'),
+  // One file at a time: the Firestore emulator can leave a new listener unanswered while other
+  // tests send bursts of writes. After the last test, the SDK keeps Node alive for 45 seconds.
+  integration: createJestJob(['integration'], 'emulators', ['--runInBand', '--forceExit']),
   e2e: createPlaywrightJob('phone'),
 };
 

@@ -148,7 +148,11 @@ describe('the daily quota', () => {
 
   it('is not used by a send that the SMTP server turns away, which is not retried', async () => {
     const onConnect = jest.fn((_session, callback) => callback(new Error('Service unavailable')));
-    const smtpServer = new SMTPServer({ onConnect, disableReverseLookup: true });
+    const smtpServer = new SMTPServer({
+      onConnect,
+      disableReverseLookup: true,
+      disabledCommands: ['STARTTLS'],
+    });
     await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
     const smtpUrl = `smtp://127.0.0.1:${smtpServer.server.address().port}`;
     const stored = await createStoredMatch();
