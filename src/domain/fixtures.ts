@@ -8,6 +8,7 @@ import {
 } from './dates';
 import { MAX_SKIPPED_DATE_COUNT } from './limits';
 import type { Fixture, Match } from './records';
+import { toNameKey } from './text';
 
 /** From kick-off to the score reminder. Until then an occurrence is still the current one. */
 export const MATCH_DURATION_MS = 90 * MINUTE_MS;
@@ -48,6 +49,18 @@ function addDays(calendarDate: string, dayCount: number): string {
 /** Returns 0 for a Sunday. */
 export function getWeekday(calendarDate: string): number {
   return new Date(calendarDate).getUTCDay();
+}
+
+type FixtureIdentity = Pick<Fixture, 'squadId' | 'weekday' | 'kickoffTime' | 'pitch'>;
+
+/** True when both fixtures describe the same weekly game, which would be reminded of twice. */
+export function isSameFixture(first: FixtureIdentity, second: FixtureIdentity): boolean {
+  return (
+    first.squadId === second.squadId &&
+    first.weekday === second.weekday &&
+    first.kickoffTime === second.kickoffTime &&
+    toNameKey(first.pitch) === toNameKey(second.pitch)
+  );
 }
 
 /** A match below both bounds affects neither an upcoming occurrence nor a reminder. */

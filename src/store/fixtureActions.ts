@@ -1,5 +1,11 @@
 import { getDeviceTimeZone } from '@/domain/dates';
-import { updateSkippedDates, type Occurrence } from '@/domain/fixtures';
+import { UserFacingError } from '@/domain/errors';
+import {
+  formatFixtureTime,
+  isSameFixture,
+  updateSkippedDates,
+  type Occurrence,
+} from '@/domain/fixtures';
 import type { Fixture, RecordInput } from '@/domain/records';
 
 import { toMatchDetails } from './fixtures';
@@ -26,7 +32,16 @@ export async function clearPickDetails(database: LocalDatabase, { id, squadId }:
   }
 }
 
+function assertFixtureIsUnique(database: LocalDatabase, fields: FixtureFields): void {
+  if ([...database.getState().fixtures.values()].some((other) => isSameFixture(other, fields))) {
+    throw new UserFacingError(
+      `This squad already has a fixture on ${formatFixtureTime(fields)}. Change the day, time or pitch.`,
+    );
+  }
+}
+
 export async function createFixture(database: LocalDatabase, fields: FixtureFields): Promise<void> {
+  assertFixtureIsUnique(database, fields);
   await saveDefaultSquad(database);
   await saveRecord(database, 'fixtures', {
     ...fields,
@@ -42,6 +57,7 @@ export async function editFixture(
   fixture: Fixture,
   fields: FixtureFields,
 ) {
+  if (!isSameFixture(fixture, fields)) assertFixtureIsUnique(database, fields);
   await updateRecord(database, 'fixtures', fixture.id, (current) => ({
     ...fields,
     timeZone: fields.kickoffTime === current.kickoffTime ? current.timeZone : getDeviceTimeZone(),

@@ -1,3 +1,4 @@
+import { isSameFixture } from '@/domain/fixtures';
 import { isNewerVersion } from '@/domain/merge';
 import { toNameKey } from '@/domain/text';
 
@@ -41,6 +42,23 @@ function matchSquadsByName(guest: LocalDatabase, database: LocalDatabase): IdRep
   for (const { id, name } of guest.getState().squads.values()) {
     const squad = accountSquads.find((other) => toNameKey(other.name) === toNameKey(name));
     if (squad && !database.getEntry('squads', id)) replacements.set(id, squad.id);
+  }
+  return replacements;
+}
+
+/** Maps each guest fixture to the account's fixture for the same weekly game. */
+function matchFixtures(
+  guest: LocalDatabase,
+  database: LocalDatabase,
+  squadReplacements: IdReplacements,
+): IdReplacements {
+  const accountFixtures = [...database.getState().fixtures.values()];
+  const replacements = new Map<string, string>();
+  for (const fixture of replaceIds([...guest.getState().fixtures.values()], squadReplacements)) {
+    const sameFixture = accountFixtures.find((other) => isSameFixture(other, fixture));
+    if (sameFixture && !database.getEntry('fixtures', fixture.id)) {
+      replacements.set(fixture.id, sameFixture.id);
+    }
   }
   return replacements;
 }
@@ -143,8 +161,10 @@ export async function uploadGuestData(
 ): Promise<void> {
   await session.syncNow();
   const guest = await openGuestDatabase(services);
+  const squadReplacements = matchSquadsByName(guest, database);
   const replacements = new Map([
-    ...matchSquadsByName(guest, database),
+    ...squadReplacements,
+    ...matchFixtures(guest, database, squadReplacements),
     ...matchPlayersByName(guest, database, playerIds),
   ]);
   const entries = listLiveEntries(guest).filter(({ collection, record: { id } }) =>

@@ -88,6 +88,14 @@ describe('fixture editor', () => {
     expect(await readFixtures()).toEqual([FIXTURE]);
   });
 
+  test('names a duplicate and stays open', async () => {
+    await renderFixtures({ route: 'FixtureEditor' });
+    await enterText('Pitch', FIXTURE.pitch);
+    await press('Save fixture');
+    expect(screen.getByText(/already has a fixture on Thursdays, 19:00/)).toBeVisible();
+    expect(getRouteName()).toBe('FixtureEditor');
+  });
+
   test('stays open and reports a failed storage write', async () => {
     const { services } = await renderFixtures(EDITOR);
     services.storage.multiSet = () => Promise.reject(new Error('Full'));

@@ -142,3 +142,36 @@ test.each([
   await editFixture(database, fixture, { ...fixture, ...changes });
   expect(database.getState().fixtures.get(fixture.id).timeZone).toBe(expected);
 });
+
+describe('duplicate fixtures', () => {
+  const DUPLICATE_MESSAGE = 'This squad already has a fixture on Thursdays, 19:00.';
+
+  test('createFixture rejects the same game, whatever the case and spacing of its pitch', async () => {
+    const { database } = await openDatabase();
+    const pitch = FIXTURE.pitch.toUpperCase().replaceAll(' ', '');
+    await expect(createFixture(database, { ...FIXTURE, pitch })).rejects.toThrow(DUPLICATE_MESSAGE);
+  });
+
+  test.each([{ squadId: 'other' }, { weekday: 1 }, { kickoffTime: '20:00' }, { pitch: 'Hall' }])(
+    'createFixture accepts a fixture that differs by %j',
+    async (fields) => {
+      const { database } = await openDatabase();
+      await createFixture(database, { ...FIXTURE, ...fields });
+      expect(database.getState().fixtures.size).toBe(2);
+    },
+  );
+
+  test('editFixture rejects a change that duplicates another fixture', async () => {
+    const monday = { ...FIXTURE, id: 'monday', weekday: 1 };
+    const { database } = await openDatabase({ fixtures: [FIXTURE, monday] });
+    await expect(editFixture(database, monday, { ...monday, weekday: 4 })).rejects.toThrow(
+      DUPLICATE_MESSAGE,
+    );
+  });
+
+  test('editFixture accepts other changes to a duplicate that synced from another device', async () => {
+    const { database } = await openDatabase({ fixtures: [FIXTURE, { ...FIXTURE, id: 'copy' }] });
+    await editFixture(database, FIXTURE, { ...FIXTURE, size: 7 });
+    expect(database.getState().fixtures.get(FIXTURE.id).size).toBe(7);
+  });
+});

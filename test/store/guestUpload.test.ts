@@ -24,11 +24,18 @@ import { ACCOUNT, startSignedInDevice } from '../support/sync/testDevice';
 
 const players = buildPlayers([5, 6, 7]);
 const playerIds = players.map(({ id }) => id);
-const match = buildMatch({ lineup: buildLineup([players[1]], [players[2]]), scoreA: 1, scoreB: 0 });
+const fixture = buildFixture();
+const match = buildMatch({
+  lineup: buildLineup([players[1]], [players[2]]),
+  scoreA: 1,
+  scoreB: 0,
+  fixtureId: fixture.id,
+  fixtureDate: '2027-01-14',
+});
 const guestRecords = {
   squads: [buildSquad()],
   players,
-  fixtures: [buildFixture()],
+  fixtures: [fixture],
   matches: [match],
   fees: [buildFee({ id: match.id })],
 };
@@ -128,6 +135,28 @@ test('a guest squad merges into the account’s squad of the same name', async (
   expect(device.records.squads.size).toBe(2);
   expect(device.records.matches.get(match.id).squadId).toBe('namesake');
   expect(getActiveSquad(device.database).id).toBe('namesake');
+});
+
+describe('with a fixture in the account’s squad of the same name', () => {
+  async function uploadWithFixture(fields = {}) {
+    const squads = [buildSquad({ id: 'namesake' })];
+    const fixtures = [buildFixture({ id: 'account-fixture', squadId: 'namesake', ...fields })];
+    const device = await startDevice({ accountRecords: { squads, fixtures } });
+    await uploadGuestData(device.app, playerIds);
+    return device.records;
+  }
+
+  test('the same weekly game is not added again', async () => {
+    expect([...(await uploadWithFixture()).fixtures.keys()]).toEqual(['account-fixture']);
+  });
+
+  test('the matches of the same weekly game refer to the account’s fixture', async () => {
+    expect((await uploadWithFixture()).matches.get(match.id).fixtureId).toBe('account-fixture');
+  });
+
+  test('a game at another time is added', async () => {
+    expect((await uploadWithFixture({ kickoffTime: '06:00' })).fixtures.size).toBe(2);
+  });
 });
 
 describe('with a namesake in the account', () => {
