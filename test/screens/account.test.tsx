@@ -198,12 +198,27 @@ describe('signing in above another screen', () => {
     await press(answer);
   }
 
-  test('declining the upload closes the screen of a guest’s match', async () => {
+  test.each(['Not now', 'Back'])('%s closes the screen of a guest’s match', async (answer) => {
     const match = buildMatch();
     const records = { ...guestRecords, matches: [match] };
     await openAsGuest({ records, route: 'MatchDetail', params: { matchId: match.id } });
 
-    await signInAndAnswer('Not now');
+    await signInAndAnswer(answer);
+
+    expect(getRouteName()).toBe('Pick');
+  });
+
+  test('the upload closes the screen of a player who merged into a namesake', async () => {
+    const [{ id: playerId, name }] = guestRecords.players;
+    const accountPlayers = [buildPlayer({ name })];
+    await openAsGuest({
+      records: guestRecords,
+      accountPlayers,
+      route: 'PlayerDetail',
+      params: { playerId },
+    });
+
+    await signInAndAnswer('Upload');
 
     expect(getRouteName()).toBe('Pick');
   });

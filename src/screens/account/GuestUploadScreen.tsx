@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -12,7 +11,6 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { getErrorMessage } from '@/domain/errors';
 import { useGoBack } from '@/hooks/useGoBack';
-import { removeRecordRoutes } from '@/navigation/removeRoutes';
 import { useApp, useDatabase, useSession } from '@/store/appContext';
 import type { DatabaseState } from '@/store/databaseState';
 import { hasGuestData, planGuestUpload, type GuestUploadPlan } from '@/store/guestData';
@@ -23,6 +21,7 @@ import { GuestPlayerChooser } from './GuestPlayerChooser';
 import { RecordCounts } from './RecordCounts';
 import { SignInRequiredScreen } from './SignInRequiredScreen';
 import { useGuestData } from './useGuestData';
+import { useGuestRouteRemoval } from './useGuestRouteRemoval';
 import { useLeaveWhen } from './useLeaveWhen';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -30,7 +29,7 @@ const TITLE = 'Bring your data';
 
 function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
   const app = useApp();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   // The plan depends on the account's players and tier, and the progress on its queue.
   const state = useDatabase((current) => current);
   const [chosenIds, setChosenIds] = useState<readonly string[] | null>(null);
@@ -38,6 +37,7 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
   const [activePlan, setActivePlan] = useState<GuestUploadPlan | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isComplete, setIsComplete] = useState(false);
+  useGuestRouteRemoval(guestData, state);
   useLeaveWhen(isComplete);
 
   const plan = activePlan ?? planGuestUpload(guestData, app.database);
@@ -66,16 +66,6 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
     }
   }
 
-  /** A screen of a guest's record below this one would report that record as deleted. */
-  function declineUpload() {
-    const { matches, players, fixtures } = guestData;
-    const guestIds = [...matches.keys(), ...players.keys(), ...fixtures.keys()];
-    // One action, so that this screen stays when the organiser keeps an edit on one below.
-    navigation.dispatch((stack) =>
-      removeRecordRoutes(guestIds)({ ...stack, routes: stack.routes.slice(0, -1) }),
-    );
-  }
-
   const failureTitle =
     errorMessage ?? (!isAccountLoaded && status === 'needsConnection' ? 'Needs connection' : null);
   return (
@@ -97,12 +87,7 @@ function GuestUploadForm({ guestData }: { guestData: DatabaseState }) {
             </Text>
           )}
           <ButtonRow>
-            <Button
-              label="Not now"
-              variant="secondary"
-              disabled={!!activePlan}
-              onPress={declineUpload}
-            />
+            <Button label="Not now" variant="secondary" disabled={!!activePlan} onPress={goBack} />
             <Button
               label="Upload"
               icon="cloud-upload"
