@@ -1,15 +1,16 @@
 import type { ComponentProps } from 'react';
 
+import { getWinningSide, hasScore } from '@/domain/matchState';
 import type { TeamSheet } from '@/domain/teamSheet';
 
 import { StatusSummary } from './StatusSummary';
 
-function formatResult({ teamA, teamB, scoreA, scoreB }: TeamSheet) {
-  if (scoreA === scoreB) return 'It finished level';
-  const winner = Number(scoreA) > Number(scoreB) ? teamA : teamB;
+function formatResult(sheet: TeamSheet) {
+  const winningSide = hasScore(sheet) && getWinningSide(sheet);
+  if (!winningSide) return 'It finished level';
   return (
     <>
-      <bdi>{winner.name}</bdi> won
+      <bdi>{sheet[winningSide].name}</bdi> won
     </>
   );
 }

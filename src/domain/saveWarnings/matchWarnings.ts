@@ -1,5 +1,5 @@
 import { formatDate, formatKickoff, formatTime, toCalendarDate, toTimestamp } from '../dates';
-import { hasScore } from '../matchState';
+import { getWinningSide, hasScore } from '../matchState';
 import type { SaveWarning, WarningContext, WarningFix } from './types';
 
 const MAX_LIKELY_MARGIN = 20;
@@ -40,13 +40,14 @@ export function findUnlikelyScore({ match, teams }: WarningContext): SaveWarning
   if (!hasScore(match)) return [];
   const { scoreA, scoreB } = match;
   const margin = Math.abs(scoreA - scoreB);
-  if (margin <= MAX_LIKELY_MARGIN) return [];
+  const winningSide = getWinningSide(match);
+  if (!winningSide || margin <= MAX_LIKELY_MARGIN) return [];
   return [
     {
       kind: 'unlikelyScore',
       subject: `${scoreA}-${scoreB}`,
       title: `Was it really ${scoreA}–${scoreB}?`,
-      message: `That has ${teams[scoreA > scoreB ? 'teamA' : 'teamB'].name} winning by ${margin} goals, which is often a typing slip.`,
+      message: `That has ${teams[winningSide].name} winning by ${margin} goals, which is often a typing slip.`,
       fix: null,
     },
   ];
