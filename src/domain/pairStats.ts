@@ -21,9 +21,6 @@ export interface PairRecord extends ResultCounts {
   otherPlayerId: string;
 }
 
-/** Records by player id, then by the other player's id. Each pair occurs in both directions. */
-export type PairTable = Map<string, Map<string, PairRecord>>;
-
 function createEmptyPair(playerId: string, otherPlayerId: string): PairRecord {
   return { playerId, otherPlayerId, gameCount: 0, wins: 0, draws: 0, losses: 0 };
 }
@@ -32,40 +29,84 @@ function getRelatedSide(side: Side, relation: Relation): Side {
   return relation === 'partners' ? side : getOppositeSide(side);
 }
 
-/** With `onlyPlayerId`, the table holds that player's row alone. */
-export function computePairTable(
-  matches: readonly Match[],
-  relation: Relation,
-  onlyPlayerId?: string,
-): PairTable {
-  const table: PairTable = new Map();
+/** Returns the same games as seen by `otherPlayerId`. */
+function reversePair(pair: PairRecord, relation: Relation): PairRecord {
+  const { playerId, otherPlayerId, gameCount, wins, draws, losses } = pair;
+  const areRivals = relation === 'rivals';
+  return {
+    playerId: otherPlayerId,
+    otherPlayerId: playerId,
+    gameCount,
+    wins: areRivals ? losses : wins,
+    draws,
+    losses: areRivals ? wins : losses,
+  };
+}
+
+interface PairRow {
+  playerId: string;
+  index: number;
+  /** The pairs with each player of a lower index, by that index. */
+  pairs: PairRecord[];
+}
+
+/** Counts each pair that shares a game once, in arrays, which are much faster than maps of ids. */
+function countPairs(matches: readonly Match[], relation: Relation): PairRecord[] {
+  const rows = new Map<string, PairRow>();
+  function getRow(playerId: string): PairRow {
+    const row = rows.get(playerId) ?? { playerId, index: rows.size, pairs: [] };
+    if (row.index === rows.size) rows.set(playerId, row);
+    return row;
+  }
+
   for (const match of matches.filter(isPlayed)) {
-    const countedIds = getCountedIds(match);
+    const { teamA, teamB } = getCountedIds(match);
+    const sideRows = { teamA: teamA.map(getRow), teamB: teamB.map(getRow) };
     for (const side of SIDES) {
       const result = getSideResult(match, side);
-      for (const playerId of countedIds[side]) {
-        if (onlyPlayerId !== undefined && playerId !== onlyPlayerId) continue;
-        const pairs = table.get(playerId) ?? new Map<string, PairRecord>();
-        if (pairs.size === 0) table.set(playerId, pairs);
-        for (const otherPlayerId of countedIds[getRelatedSide(side, relation)]) {
-          if (otherPlayerId === playerId) continue;
-          const pair = pairs.get(otherPlayerId) ?? createEmptyPair(playerId, otherPlayerId);
-          if (pair.gameCount === 0) pairs.set(otherPlayerId, pair);
-          addResult(pair, result);
+      const otherRows = sideRows[getRelatedSide(side, relation)];
+      for (const { playerId, index, pairs } of sideRows[side]) {
+        for (const other of otherRows) {
+          if (other.index >= index) continue;
+          addResult((pairs[other.index] ??= createEmptyPair(playerId, other.playerId)), result);
         }
       }
     }
   }
-  return table;
+  // `flatMap` skips the empty slots of players who never shared a game.
+  return [...rows.values()].flatMap(({ pairs }) => pairs);
 }
 
 /** Returns each pair once; a rivalry is oriented so that `playerId` is its leader. */
-export function listUniquePairs(table: PairTable, relation: Relation): PairRecord[] {
-  return [...table.values()]
-    .flatMap((pairs) => [...pairs.values()])
-    .filter(({ playerId, otherPlayerId, wins, losses }) =>
-      relation === 'rivals' && wins !== losses ? wins > losses : playerId < otherPlayerId,
-    );
+export function listPairs(matches: readonly Match[], relation: Relation): PairRecord[] {
+  return countPairs(matches, relation).map((pair) => {
+    const { playerId, otherPlayerId, wins, losses } = pair;
+    const hasLeader = relation === 'rivals' && wins !== losses;
+    const isOriented = hasLeader ? wins > losses : playerId < otherPlayerId;
+    return isOriented ? pair : reversePair(pair, relation);
+  });
+}
+
+/** Returns the pairs that include `playerId`, with that player's results, and counts no others. */
+export function listPlayerPairs(
+  matches: readonly Match[],
+  relation: Relation,
+  playerId: string,
+): PairRecord[] {
+  const pairs = new Map<string, PairRecord>();
+  for (const match of matches.filter(isPlayed)) {
+    const countedIds = getCountedIds(match);
+    const side = SIDES.find((candidate) => countedIds[candidate].includes(playerId));
+    if (!side) continue;
+    const result = getSideResult(match, side);
+    for (const otherPlayerId of countedIds[getRelatedSide(side, relation)]) {
+      const pair = pairs.get(otherPlayerId) ?? createEmptyPair(playerId, otherPlayerId);
+      if (pair.gameCount === 0) pairs.set(otherPlayerId, pair);
+      addResult(pair, result);
+    }
+  }
+  pairs.delete(playerId);
+  return [...pairs.values()];
 }
 
 /** Returns the pairs with enough shared games, best first by `order`, then by the other measure. */

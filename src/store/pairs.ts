@@ -1,19 +1,12 @@
 import { memoizeByIdentity } from '@/domain/memoize';
-import {
-  computePairTable,
-  listUniquePairs,
-  type PairRecord,
-  type Relation,
-} from '@/domain/pairStats';
+import { listPairs, type PairRecord, type Relation } from '@/domain/pairStats';
 import type { Match } from '@/domain/records';
 
 import type { DatabaseState } from './databaseState';
 import { selectSquadMatches } from './selectors';
 
 function memoizePairs(relation: Relation) {
-  return memoizeByIdentity((matches: readonly Match[]) =>
-    listUniquePairs(computePairTable(matches, relation), relation),
-  );
+  return memoizeByIdentity((matches: readonly Match[]) => listPairs(matches, relation));
 }
 
 const getPairs = { partners: memoizePairs('partners'), rivals: memoizePairs('rivals') };

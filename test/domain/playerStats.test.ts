@@ -1,9 +1,9 @@
 import { buildLeaderboard } from '@/domain/leaderboards';
 import {
-  computePairTable,
   countMissingSharedGames,
   filterPairMatches,
-  listUniquePairs,
+  listPairs,
+  listPlayerPairs,
   rankPairs,
 } from '@/domain/pairStats';
 import { computePlayerStats, createEmptyStats } from '@/domain/playerStats';
@@ -65,13 +65,20 @@ describe('pairs', () => {
   const buildPair = (wins, gameCount) => ({ playerId: 'a', otherPlayerId: 'b', wins, gameCount });
 
   test('a rivalry is mirrored between its players', () => {
-    const table = computePairTable(matches, 'rivals');
-    expect(table.get(dev.id).get(sam.id)).toMatchObject({ wins: 1, draws: 1, losses: 2 });
-    expect(table.get(sam.id).get(dev.id)).toMatchObject({ wins: 2, draws: 1, losses: 1 });
+    const findRivalry = (player, rival) =>
+      listPlayerPairs(matches, 'rivals', player.id).find((pair) => pair.otherPlayerId === rival.id);
+    expect(findRivalry(dev, sam)).toMatchObject({ wins: 1, draws: 1, losses: 2 });
+    expect(findRivalry(sam, dev)).toMatchObject({ wins: 2, draws: 1, losses: 1 });
+  });
+
+  test.each([dev, luka])('$name has the results of their side with a partner', ({ id }) => {
+    expect(listPlayerPairs(matches, 'partners', id)).toMatchObject([
+      { playerId: id, wins: 1, draws: 1, losses: 2 },
+    ]);
   });
 
   test('each rivalry is listed once, leader first', () => {
-    const pairs = listUniquePairs(computePairTable(matches, 'rivals'), 'rivals');
+    const pairs = listPairs(matches, 'rivals');
     expect(pairs.map(({ playerId }) => playerId)).toEqual([marcus.id, marcus.id, sam.id, sam.id]);
   });
 

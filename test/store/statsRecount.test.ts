@@ -1,3 +1,4 @@
+import { listPlayerPairs } from '@/domain/pairStats';
 import { selectSquadPairs } from '@/store/pairs';
 import { deleteRecord, updateRecord } from '@/store/recordActions';
 import { selectPlayerStats } from '@/store/selectors';
@@ -94,12 +95,15 @@ describe.each([
   ['partners', 1],
   ['rivals', -1],
 ])('%s', (relation, signProduct) => {
+  const filterSharedMatches = (matches, firstId, secondId) =>
+    matches.filter(
+      (match) => getSideSign(match, firstId) * getSideSign(match, secondId) === signProduct,
+    );
+
   test.each(SEEDS)('equal a recount (seed %i)', async (seed) => {
     const { state, playedMatches, playerIds } = await applyRandomEdits(seed);
     const listSharedMatches = (firstId, secondId) =>
-      playedMatches.filter(
-        (match) => getSideSign(match, firstId) * getSideSign(match, secondId) === signProduct,
-      );
+      filterSharedMatches(playedMatches, firstId, secondId);
     const expectedPairCount = playerIds.flatMap((firstId, index) =>
       playerIds
         .slice(index + 1)
@@ -113,6 +117,20 @@ describe.each([
       const sharedMatches = listSharedMatches(pair.playerId, pair.otherPlayerId);
       expect(pair).toMatchObject(countResults(listResults(sharedMatches, pair.playerId)));
     }
+  });
+
+  test.each(SEEDS)('of one player equal a recount (seed %i)', async (seed) => {
+    const { state, playedMatches, playerIds } = await applyRandomEdits(seed);
+    const [playerId, ...otherIds] = playerIds;
+    const expectedPairs = otherIds.flatMap((otherPlayerId) => {
+      const sharedMatches = filterSharedMatches(playedMatches, playerId, otherPlayerId);
+      const counts = countResults(listResults(sharedMatches, playerId));
+      return sharedMatches.length > 0 ? { playerId, otherPlayerId, ...counts } : [];
+    });
+
+    const pairs = listPlayerPairs([...state.matches.values()], relation, playerId);
+
+    expect(new Set(pairs)).toEqual(new Set(expectedPairs));
   });
 });
 

@@ -5,8 +5,8 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { FREE_STATS_ROW_COUNT } from '@/domain/limits';
 import {
-  computePairTable,
   countMissingSharedGames,
+  listPlayerPairs,
   rankPairs,
   type Relation,
 } from '@/domain/pairStats';
@@ -27,10 +27,13 @@ interface TopPairsProps {
 export function TopPairs({ title, playerId, matches, relation }: TopPairsProps) {
   const { defaultOrder, sides } = relationSettings[relation];
   const players = useDatabase((state) => state.players);
-  const pairs = useMemo(() => {
-    const allPairs = computePairTable(matches, relation, playerId).get(playerId)?.values() ?? [];
-    return [...allPairs].filter((pair) => players.has(pair.otherPlayerId));
-  }, [matches, relation, playerId, players]);
+  const pairs = useMemo(
+    () =>
+      listPlayerPairs(matches, relation, playerId).filter((pair) =>
+        players.has(pair.otherPlayerId),
+      ),
+    [matches, relation, playerId, players],
+  );
   const topPairs = rankPairs(pairs, defaultOrder).slice(0, FREE_STATS_ROW_COUNT);
 
   return (
