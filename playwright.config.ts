@@ -6,6 +6,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
   fullyParallel: true,
+  // The default is half of the cores, which is one worker on a two-core machine.
+  workers: 2,
   forbidOnly: !!process.env.CI,
   timeout: 120_000,
   expect: { timeout: 20_000 },
