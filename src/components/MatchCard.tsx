@@ -29,7 +29,8 @@ import { Shirt } from './Shirt';
 import { Text } from './Text';
 
 const CHARACTER_WIDTH = 7.3;
-const WIDTH_WITHOUT_NAMES = 232;
+const SCORE_WIDTH = 80;
+const SHIRTS_AND_SPACING_WIDTH = 152;
 const TEXT_ALIGNMENTS = { teamA: 'left', teamB: 'right' } as const;
 
 function useSideNames(match: Match): Record<Side, string> {
@@ -46,8 +47,9 @@ function useSideNames(match: Match): Record<Side, string> {
 /** Estimates whether both names fit between the shirts and a four-digit score. */
 function useFitsBesideScore({ teamA, teamB }: MatchTeams): boolean {
   const { width, fontScale } = useWindowDimensions();
-  const nameWidth = Math.max(teamA.name.length, teamB.name.length) * CHARACTER_WIDTH * fontScale;
-  return 2 * nameWidth + WIDTH_WITHOUT_NAMES <= Math.min(width, MAX_CONTENT_WIDTH);
+  const nameWidth = Math.max(teamA.name.length, teamB.name.length) * CHARACTER_WIDTH;
+  const textWidth = (2 * nameWidth + SCORE_WIDTH) * fontScale;
+  return textWidth + SHIRTS_AND_SPACING_WIDTH <= Math.min(width, MAX_CONTENT_WIDTH);
 }
 
 /** The score or, without one, the kick-off time or "Called off". */
@@ -107,6 +109,7 @@ export const MatchCard = memo(function MatchCard({
         colour={isMuted ? 'textMuted' : 'text'}
         align={TEXT_ALIGNMENTS[side]}
         numberOfLines={fitsBesideScore ? 1 : 2}
+        maxFontSizeMultiplier={1.7}
         style={layoutStyles.shrink}
       >
         {teams[side].name}

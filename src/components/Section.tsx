@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, layoutStyles, Row } from './layout';
 import { Text } from './Text';
@@ -11,8 +12,8 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
   return (
-    <Row>
-      <Text role="heading" variant="strong" style={layoutStyles.fill}>
+    <Row wrap style={[layoutStyles.spread, styles.header]}>
+      <Text role="heading" variant="strong" style={layoutStyles.shrink}>
         {title}
       </Text>
       {!!detail && (
@@ -33,3 +34,5 @@ export function Section({ children, ...props }: PropsWithChildren<SectionHeaderP
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ header: { rowGap: 0 } });

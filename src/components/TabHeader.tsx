@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { useStatusBarStyle } from '@/hooks/useStatusBarStyle';
 import { spacing } from '@/theme';
 
@@ -16,8 +17,7 @@ import { Text } from './Text';
 const MIN_LABELLED_WIDTH = 370;
 
 export function TabHeaderAction(props: { icon: IconName; label: string; onPress(): unknown }) {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_LABELLED_WIDTH ? (
+  return useScaledWidth() >= MIN_LABELLED_WIDTH ? (
     <Button variant="onFill" size="small" {...props} />
   ) : (
     <IconButton colour="onFill" background="onFillTint" {...props} />

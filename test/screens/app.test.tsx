@@ -18,8 +18,9 @@ import { openSheet } from '@/components/sheetStack';
 import { SizePicker } from '@/components/SizePicker';
 import { showToast } from '@/components/toast';
 import { navigationRef } from '@/navigation/navigationRef';
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { MIN_TOUCH_SIZE, textVariants } from '@/theme';
 
+import { buildLevelTeams, toUnsavedBoard } from '../support/boards';
 import { NOW } from '../support/factories';
 import {
   advanceTime,
@@ -211,4 +212,29 @@ test('pressing a toast action prevents onExpire', async () => {
 
   expect(action.onPress).toHaveBeenCalledTimes(1);
   expect(onExpire).not.toHaveBeenCalled();
+});
+
+describe('the board on a 390-point phone', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  function renderBoard(fontScale) {
+    Dimensions.set({ window: { ...initialWindow, width: 390, height: 844, fontScale } });
+    return renderApp({ ...toUnsavedBoard(buildLevelTeams()), route: 'TeamBoard' });
+  }
+
+  test.each([
+    [1, '5 of 5'],
+    [2, '5/5'],
+  ])('at font scale %i counts a side as "%s"', async (fontScale, expectedLabel) => {
+    await renderBoard(fontScale);
+
+    expect(screen.getAllByText(expectedLabel)).toHaveLength(2);
+  });
+
+  test('at font scale 2 has compact totals, which leave room for the gap', async () => {
+    await renderBoard(2);
+
+    expect(screen.getByTestId('total-teamA')).toHaveStyle(textVariants.title);
+  });
 });

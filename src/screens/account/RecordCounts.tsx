@@ -25,7 +25,7 @@ export function RecordCounts({ title, records }: { title: string; records: Recor
             <Text variant="numberLarge" colour="onFill" align="center">
               {records[collection].size}
             </Text>
-            <Text variant="caption" colour="onFillMuted" align="center">
+            <Text variant="caption" colour="onFillMuted" align="center" maxFontSizeMultiplier={1.5}>
               {records[collection].size === 1 ? singular : plural}
             </Text>
           </Column>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
@@ -6,6 +6,7 @@ import { layoutStyles, Row } from '@/components/layout';
 import { Shirt } from '@/components/Shirt';
 import { Text } from '@/components/Text';
 import type { TeamAppearance } from '@/domain/teamStyles';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { radii, spacing, useTheme } from '@/theme';
 import { ensureGraphicContrast, mixColours } from '@/theme/contrast';
 
@@ -36,7 +37,7 @@ interface TeamHeadingProps {
 }
 
 export function TeamHeading({ team, playerCount, size, isEditable }: TeamHeadingProps) {
-  const isNarrow = useWindowDimensions().width < MIN_WIDE_HEADING_WIDTH;
+  const isNarrow = useScaledWidth() < MIN_WIDE_HEADING_WIDTH;
   const countLabel = isNarrow ? `${playerCount}/${size}` : `${playerCount} of ${size}`;
   return (
     <Row fill gap="xs" style={styles.heading}>

@@ -8,6 +8,7 @@ import { formatGapLabel } from '@/domain/balance';
 import { SIDES, sumRatings, type Side } from '@/domain/lineup';
 import type { Lineup } from '@/domain/records';
 import type { MatchTeams } from '@/domain/teamStyles';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { spacing, useTheme } from '@/theme';
 import { ensureGraphicContrast } from '@/theme/contrast';
 
@@ -23,7 +24,8 @@ interface TotalsPanelProps {
 /** Both rating totals and the gap between them. */
 export function TotalsPanel({ lineup, teams }: TotalsPanelProps) {
   const [, panelColour] = useTheme().gradients.scoreboard;
-  const { width, height } = useWindowDimensions();
+  const width = useScaledWidth();
+  const { height } = useWindowDimensions();
   const isCompact = width < MIN_REGULAR_WINDOW.width || height < MIN_REGULAR_WINDOW.height;
   const hasRatings = SIDES.some((side) => sumRatings(lineup[side]) > 0);
   const getAlignment = (side: Side) => (side === 'teamA' ? 'left' : 'right');

@@ -23,7 +23,7 @@ export function FeeProgress({ statement }: { statement: FeeStatement }) {
             {isCollected ? 'nothing to collect' : 'still to collect'}
           </Text>
         </Column>
-        <Column accessible>
+        <Column accessible style={styles.counts}>
           <Text variant="strong" align="right">{`${paidCount} of ${payers.length} paid`}</Text>
           <Text variant="caption" colour="textMuted" align="right">
             {`${formatMoney(sharePence)} each`}
@@ -38,6 +38,7 @@ export function FeeProgress({ statement }: { statement: FeeStatement }) {
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
+  counts: { flexGrow: 1 },
   track: { height: 8, borderRadius: radii.pill, backgroundColor: colours.surfaceMuted },
   fill: { height: 8, borderRadius: radii.pill, backgroundColor: colours.success },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card, ListCard } from '@/components/Card';
@@ -19,6 +19,9 @@ import { spacing } from '@/theme';
 import { RatingsCard } from './RatingsCard';
 import type { MatchActions } from './useMatchActions';
 
+/** With less room than this, the button moves below the names. */
+const MIN_BENCH_NAMES_WIDTH = 80;
+
 interface LineupsPanelProps {
   match: Match;
   actions: MatchActions;
@@ -28,6 +31,7 @@ interface LineupsPanelProps {
 export function LineupsPanel({ match, actions, onOpenFee }: LineupsPanelProps) {
   const players = useDatabase((state) => state.players);
   const teamStyles = useDatabase((state) => state.teamStyles);
+  const minWidth = MIN_BENCH_NAMES_WIDTH * useWindowDimensions().fontScale;
 
   if (!hasTeams(match)) {
     return (
@@ -48,7 +52,7 @@ export function LineupsPanel({ match, actions, onOpenFee }: LineupsPanelProps) {
       <PitchView sheet={sheet} />
       <Card style={styles.bench}>
         <Text variant="label">Bench</Text>
-        <Text colour="textMuted" style={[layoutStyles.fill, styles.benchNames]}>
+        <Text colour="textMuted" style={[layoutStyles.fill, styles.benchNames, { minWidth }]}>
           {benchNames || 'Nobody'}
         </Text>
         <Button
@@ -78,8 +82,11 @@ export function LineupsPanel({ match, actions, onOpenFee }: LineupsPanelProps) {
 const styles = StyleSheet.create({
   bench: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    rowGap: 0,
     paddingVertical: spacing.xs,
     paddingRight: spacing.md,
   },

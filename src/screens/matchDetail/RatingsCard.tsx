@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge, GoalkeeperBadge } from '@/components/Badge';
 import { Card, Divider } from '@/components/Card';
@@ -13,6 +13,9 @@ import type { Lineup, LineupPlayer } from '@/domain/records';
 import type { MatchTeams } from '@/domain/teamStyles';
 import { useDatabase } from '@/store/appContext';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+/** With large text two columns of this width do not fit, and the sides are stacked. */
+const MIN_COLUMN_WIDTH = 110;
 
 /** Opens the player's page, unless the player was deleted. */
 function PlayerRating({ player }: { player: LineupPlayer }) {
@@ -48,6 +51,7 @@ function PlayerRating({ player }: { player: LineupPlayer }) {
 /** The totals and ratings that the match stored, whatever the players are rated now. */
 export function RatingsCard({ lineup, teams }: { lineup: Lineup; teams: MatchTeams }) {
   const isLevel = getRatingGap(lineup) === 0;
+  const minWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card style={styles.card}>
       <Row wrap style={layoutStyles.spread}>
@@ -56,9 +60,9 @@ export function RatingsCard({ lineup, teams }: { lineup: Lineup; teams: MatchTea
         </Text>
         <Badge label={formatGapLabel(lineup, teams)} tone={isLevel ? 'accent' : 'neutral'} />
       </Row>
-      <Row gap="lg" style={styles.columns}>
+      <Row wrap gap="lg" style={styles.columns}>
         {SIDES.map((side) => (
-          <Column key={side} fill>
+          <Column key={side} fill style={{ minWidth }}>
             <Row
               accessible
               role="heading"

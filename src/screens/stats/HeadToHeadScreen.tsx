@@ -43,7 +43,14 @@ function PlayerColumn({ player, shortName, onPress }: PlayerColumnProps) {
   return (
     <Touchable aria-label={player.name} style={styles.player} onPress={() => onPress(player.id)}>
       <Avatar name={player.name} size={60} />
-      <Text variant="label" colour="onFill" align="center" numberOfLines={1} style={styles.name}>
+      <Text
+        variant="label"
+        colour="onFill"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.name}
+      >
         {shortName}
       </Text>
     </Touchable>

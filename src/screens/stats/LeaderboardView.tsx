@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
@@ -9,6 +9,7 @@ import { buildLeaderboard, type Leaderboard, type LeaderboardMetric } from '@/do
 import { formatPercent } from '@/domain/playerStats';
 import { formatCount } from '@/domain/text';
 import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { selectPlayers, selectPlayerStats } from '@/store/selectors';
 
 import { Podium } from './Podium';
@@ -56,7 +57,7 @@ function EmptyLeaderboard({ leaderboard }: { leaderboard: Leaderboard }) {
 
 export function LeaderboardView({ squadId }: { squadId: string }) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isWide = useScaledWidth() >= MIN_WIDTH_FOR_FORM;
   const [metric, setMetric] = useState<LeaderboardMetric>('winRate');
   const players = useFocusedDatabase(selectPlayers);
   const statsByPlayerId = useFocusedDatabase((state) => selectPlayerStats(state, squadId));
@@ -100,7 +101,7 @@ export function LeaderboardView({ squadId }: { squadId: string }) {
           }
           trailing={
             <>
-              {width / fontScale >= MIN_WIDTH_FOR_FORM && <FormStrip form={stats.form} />}
+              {isWide && <FormStrip form={stats.form} />}
               <Text variant="number" align="right" style={styles.value}>
                 {formatValue(value)}
               </Text>

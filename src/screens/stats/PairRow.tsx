@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
@@ -8,6 +8,7 @@ import { getShortNames } from '@/domain/names';
 import type { PairRecord, Relation } from '@/domain/pairStats';
 import { formatPercent, getWinRate, type ResultCounts } from '@/domain/playerStats';
 import { formatCount } from '@/domain/text';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import { useDatabase } from '@/store/appContext';
 import { spacing } from '@/theme';
 
@@ -28,7 +29,7 @@ interface PairRowProps {
 
 export function PairRow({ pair, relation, squadId }: PairRowProps) {
   const navigation = useNavigation();
-  const isWide = useWindowDimensions().width >= MIN_TWO_AVATAR_WIDTH;
+  const isWide = useScaledWidth() >= MIN_TWO_AVATAR_WIDTH;
   const { playerId, otherPlayerId, gameCount, wins, losses } = pair;
   const player = useDatabase((state) => state.players.get(playerId));
   const otherPlayer = useDatabase((state) => state.players.get(otherPlayerId));

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
@@ -15,6 +15,7 @@ import { formatPercent } from '@/domain/playerStats';
 import { POSITION_LABELS } from '@/domain/positions';
 import type { Player } from '@/domain/records';
 import { useFocusedDatabase } from '@/hooks/useFocusedDatabase';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDatabase } from '@/store/appContext';
 import { selectMatches, selectPlayerStats } from '@/store/selectors';
@@ -31,7 +32,7 @@ const MIN_LARGE_NAME_WIDTH = 360;
 function PlayerIdentity({ player }: { player: Player }) {
   const styles = useStyles();
   const squads = useSquads().filter(({ id }) => player.squadIds.includes(id));
-  const isWide = useWindowDimensions().width >= MIN_LARGE_NAME_WIDTH;
+  const isWide = useScaledWidth() >= MIN_LARGE_NAME_WIDTH;
   const isNameLarge = isWide && player.name.length <= MAX_LARGE_NAME_LENGTH;
   const details = [POSITION_LABELS[player.position], ...squads.map(({ name }) => name)];
   return (

@@ -39,10 +39,20 @@ export function PlanComparison() {
           <Text variant="label" style={layoutStyles.fill}>
             {name}
           </Text>
-          <Text variant="caption" colour="textMuted" style={styles.value}>
+          <Text
+            variant="caption"
+            colour="textMuted"
+            maxFontSizeMultiplier={1.5}
+            style={styles.value}
+          >
             {free}
           </Text>
-          <Text variant="captionStrong" colour="primaryText" style={styles.value}>
+          <Text
+            variant="captionStrong"
+            colour="primaryText"
+            maxFontSizeMultiplier={1.5}
+            style={styles.value}
+          >
             {paid}
           </Text>
         </Row>
