@@ -7,7 +7,7 @@ import { parseProductionSettings } from '@/services/productionSettings';
 
 import firebaseConfig from '../firebase.json';
 import { assertProductionSources, readMappedSources } from './bundleCheck';
-import { EXPO_ENVIRONMENT, runCommand, runScript } from './commands';
+import { EXPO_ENVIRONMENT, EXPO_EXPORT_ARGS, runCommand, runScript } from './commands';
 import { getFunctionsBuildOptions } from './functionsBuild';
 import { getPublicPageBuildOptions } from './publicPageBuild';
 
@@ -15,8 +15,8 @@ const FUNCTIONS_ENTRY_POINT = 'functions/src/index.ts';
 const WEBSITE_DIRECTORY = firebaseConfig.hosting.public;
 
 async function exportApp(platform: string, outputDirectory: string, extraArgs: string[]) {
-  const args = ['export', '--platform', platform, '--output-dir', outputDirectory, '--source-maps'];
-  await runCommand('expo', [...args, ...extraArgs], { env: EXPO_ENVIRONMENT });
+  const args = ['--platform', platform, '--output-dir', outputDirectory, '--source-maps'];
+  await runCommand('expo', [...EXPO_EXPORT_ARGS, ...args, ...extraArgs], { env: EXPO_ENVIRONMENT });
   assertProductionSources('index.ts', readMappedSources(outputDirectory));
 }
 

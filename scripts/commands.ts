@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 
 /** A failure whose one-line `message` is all that the developer needs to see. */
 export class CommandError extends Error {}
@@ -14,6 +15,8 @@ interface CommandOptions {
 
 /** Lets Expo's commands work without internet access. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** By default Metro leaves cores idle, and uses one worker on a two-core machine. */
+export const EXPO_EXPORT_ARGS = ['export', '--max-workers', String(availableParallelism())];
 
 /** Resolves with the exit code, or with null when a signal ended the process. */
 export async function waitForExit(child: ChildProcess): Promise<number | null> {

@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { EXPO_ENVIRONMENT, runCommand } from '../../scripts/commands';
+import { EXPO_ENVIRONMENT, EXPO_EXPORT_ARGS, runCommand } from '../../scripts/commands';
 import { assertStackCanStart } from './preflight';
 import { runWithStack } from './runWithStack';
 import {
@@ -31,7 +31,7 @@ async function exportWebsite(): Promise<void> {
   mkdirSync(cacheDirectory, { recursive: true });
   await runCommand(
     'expo',
-    ['export', '--platform', 'web', '--output-dir', getHostingDirectory(TEST_STACK)],
+    [...EXPO_EXPORT_ARGS, '--platform', 'web', '--output-dir', getHostingDirectory(TEST_STACK)],
     {
       cwd: path.join(ROOT_DIRECTORY, 'dev'),
       env: { ...EXPO_ENVIRONMENT, ...getAppEnvironment(TEST_STACK), TMPDIR: cacheDirectory },
