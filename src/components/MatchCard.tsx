@@ -16,6 +16,7 @@ import {
 import { getShortNames } from '@/domain/names';
 import type { Match } from '@/domain/records';
 import type { MatchTeams } from '@/domain/teamStyles';
+import { joinDetails } from '@/domain/text';
 import { useNow } from '@/hooks/useNow';
 import { useTeams } from '@/hooks/useTeams';
 import { OutstandingFeeBadge } from '@/screens/fees/OutstandingFeeBadge';
@@ -93,7 +94,7 @@ export const MatchCard = memo(function MatchCard({
   const score = getScore(match);
   const winningSide = getWinningSide(score);
   const fitsBesideScore = useFitsBesideScore(teams);
-  const location = [squadName, match.pitch].filter(Boolean).join(' · ');
+  const location = joinDetails([squadName, match.pitch]);
   const description = [
     formatKickoff(match.kickoff, now),
     `${teams.teamA.name} v ${teams.teamB.name}`,

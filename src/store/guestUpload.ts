@@ -1,9 +1,10 @@
+import type { RecordTypes } from '@/domain/collections';
 import { isSameFixture } from '@/domain/fixtures';
 import { isNewerVersion } from '@/domain/merge';
 import { toNameKey } from '@/domain/text';
 
 import type { AppContextValue } from './appContext';
-import type { EntryChange } from './databaseState';
+import type { EntryChange, RecordMaps } from './databaseState';
 import { openGuestDatabase, planGuestUpload } from './guestData';
 import { LocalDatabase } from './localDatabase';
 import { setSquadMembership } from './players';
@@ -35,32 +36,27 @@ function toPendingChange({ collection, record }: SyncedEntry): EntryChange {
   return { collection, id: record.id, entry: { collection, record, pending: true } };
 }
 
-/** Maps each guest squad to the account's squad of the same name, so that no name appears twice. */
-function matchSquadsByName(guest: LocalDatabase, database: LocalDatabase): IdReplacements {
-  const accountSquads = [...database.getState().squads.values()];
+/** Maps each of `guestRecords` that the account lacks to the account's equivalent record, if any. */
+function matchRecords<Name extends 'squads' | 'fixtures'>(
+  database: LocalDatabase,
+  collection: Name,
+  guestRecords: Iterable<RecordTypes[Name]>,
+  isEquivalent: (first: RecordTypes[Name], second: RecordTypes[Name]) => boolean,
+): IdReplacements {
+  const recordMaps: RecordMaps = database.getState();
+  const accountRecords = [...recordMaps[collection].values()];
   const replacements = new Map<string, string>();
-  for (const { id, name } of guest.getState().squads.values()) {
-    const squad = accountSquads.find((other) => toNameKey(other.name) === toNameKey(name));
-    if (squad && !database.getEntry('squads', id)) replacements.set(id, squad.id);
+  for (const record of guestRecords) {
+    const equivalent = accountRecords.find((other) => isEquivalent(other, record));
+    if (equivalent && !database.getEntry(collection, record.id)) {
+      replacements.set(record.id, equivalent.id);
+    }
   }
   return replacements;
 }
 
-/** Maps each guest fixture to the account's fixture for the same weekly game. */
-function matchFixtures(
-  guest: LocalDatabase,
-  database: LocalDatabase,
-  squadReplacements: IdReplacements,
-): IdReplacements {
-  const accountFixtures = [...database.getState().fixtures.values()];
-  const replacements = new Map<string, string>();
-  for (const fixture of replaceIds([...guest.getState().fixtures.values()], squadReplacements)) {
-    const sameFixture = accountFixtures.find((other) => isSameFixture(other, fixture));
-    if (sameFixture && !database.getEntry('fixtures', fixture.id)) {
-      replacements.set(fixture.id, sameFixture.id);
-    }
-  }
-  return replacements;
+function isSameName(first: { name: string }, second: { name: string }): boolean {
+  return toNameKey(first.name) === toNameKey(second.name);
 }
 
 /** Maps each guest player who is not in `playerIds` to their namesake in the account, if any. */
@@ -161,10 +157,12 @@ export async function uploadGuestData(
 ): Promise<void> {
   await session.syncNow();
   const guest = await openGuestDatabase(services);
-  const squadReplacements = matchSquadsByName(guest, database);
+  const { squads, fixtures } = guest.getState();
+  const squadReplacements = matchRecords(database, 'squads', squads.values(), isSameName);
+  const guestFixtures = replaceIds([...fixtures.values()], squadReplacements);
   const replacements = new Map([
     ...squadReplacements,
-    ...matchFixtures(guest, database, squadReplacements),
+    ...matchRecords(database, 'fixtures', guestFixtures, isSameFixture),
     ...matchPlayersByName(guest, database, playerIds),
   ]);
   const entries = listLiveEntries(guest).filter(({ collection, record: { id } }) =>
